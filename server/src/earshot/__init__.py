@@ -1,0 +1,1 @@
+"""The Earshot server: relays Telegram posts to the phone app."""

@@ -1,0 +1,1 @@
+"""Turns Telegram messages into posts."""

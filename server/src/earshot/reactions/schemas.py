@@ -1,0 +1,3 @@
+from typing import Literal
+
+ReactionOutcome = Literal["sent", "alreadyPresent", "noFreeSlot", "forbidden", "postDeleted"]

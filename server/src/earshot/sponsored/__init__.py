@@ -1,0 +1,1 @@
+"""Sponsored messages, which Telegram requires of apps that show channels."""
