@@ -1,0 +1,11 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    ['module-resolver', { cwd: 'babelrc', alias: { '@': './src' } }],
+    // FormatJS and zod ship syntax that the React Native preset does not transform.
+    '@babel/plugin-transform-class-static-block',
+    '@babel/plugin-transform-export-namespace-from',
+    // The worklets plugin must be last.
+    'react-native-worklets/plugin',
+  ],
+}

@@ -1,0 +1,24 @@
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@formatjs',
+  '@noble',
+  '@notifee',
+  '@react-navigation',
+  '@sentry',
+  '@shopify/flash-list',
+  'eld',
+  'gifted-charts-core',
+  'lucide-react-native',
+  'standard-navigation',
+  'uuid',
+]
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/jestSetup.ts'],
+  transform: { '^.+\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+  testTimeout: 30_000,
+}

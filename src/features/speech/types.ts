@@ -1,0 +1,32 @@
+import type { Post } from '@/api/generated'
+
+/** UTF-16 offsets; `end` is exclusive. */
+export interface TextRange {
+  start: number
+  end: number
+}
+
+/** One sentence of speech. It always contains a letter or a digit. */
+export interface Segment {
+  text: string
+  /** BCP-47 tag. */
+  language: string
+  /** Its range in `Post.text`; null for words that are only spoken, such as the sender. */
+  range: TextRange | null
+}
+
+export interface SpeechScript {
+  /** The sender, if included, then the post. Empty if the post has nothing to say. */
+  segments: readonly Segment[]
+  /** How many leading segments make up the headline reading. */
+  headlineSegmentCount: number
+}
+
+/** Turns posts into speech text under the reading rules. */
+export interface ScriptBuilder {
+  buildScript(post: Post, options: { includesSender: boolean }): SpeechScript
+  /** Maps `wordRange` in `segment.text` to its range in `post.text`, if it is displayed. */
+  findDisplayedRange(post: Post, segment: Segment, wordRange: TextRange): TextRange | null
+  /** Estimates the speech time at rate 1 without building a script; cheap enough for a queue. */
+  estimateDurationSec(post: Post): number
+}

@@ -1,0 +1,16 @@
+export const LOCALES = ['vi', 'en', 'zh', 'ja', 'ko', 'ru', 'fr'] as const
+export type Locale = (typeof LOCALES)[number]
+
+/** Returns the language subtag of a BCP-47 tag: `zh` for `zh-Hans-CN`. */
+export function getBaseLanguage(languageTag: string): string {
+  return languageTag.replace(/[-_].*/, '').toLowerCase()
+}
+
+/** Returns the first interface language that matches one of `languageTags`, or English. */
+export function selectLocale(languageTags: readonly string[]): Locale {
+  return languageTags.map(getBaseLanguage).find(isLocale) ?? 'en'
+}
+
+export function isLocale(language: string): language is Locale {
+  return LOCALES.some((locale) => locale === language)
+}

@@ -1,0 +1,5 @@
+export type HapticIntent = 'control' | 'reorder'
+
+export interface Haptics {
+  trigger(intent: HapticIntent): void
+}

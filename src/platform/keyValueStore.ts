@@ -1,0 +1,8 @@
+export interface KeyValueStore {
+  getAllKeys(): Promise<string[]>
+  getMany(keys: string[]): Promise<Record<string, string | null>>
+  /** Writes all entries or none. */
+  setMany(entries: Record<string, string>): Promise<void>
+  /** Removes all keys or none. */
+  removeMany(keys: string[]): Promise<void>
+}
