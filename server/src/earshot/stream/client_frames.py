@@ -4,12 +4,13 @@ from typing import Annotated, Literal
 
 from pydantic import AwareDatetime, Field, RootModel
 
+from earshot.limits.sizes import (
+    MAX_MESSAGE_IDS_PER_REQUEST,
+    MAX_POSTS_PER_SOURCE,
+    MAX_SOURCES_PER_REQUEST,
+)
 from earshot.schemas import Cursor, Int64, MessageId, Schema, Token
 from earshot.sources.schemas import Platform, SourceRef
-
-MAX_SOURCES_PER_REQUEST = 1000
-MAX_POSTS_PER_SOURCE = 5000
-MAX_MESSAGE_IDS_PER_REQUEST = 100
 
 RequestId = Annotated[int, Field(ge=0, le=2**53 - 1)]
 RandomId = Annotated[str, Field(max_length=2048, pattern="^([0-9a-f]{2})+$")]

@@ -1,0 +1,1 @@
+"""Chat photos and their cache."""

@@ -1,0 +1,1 @@
+"""One Telegram connection a device, across all workers."""
