@@ -1,0 +1,1 @@
+"""Development tooling. The wheel does not contain it."""
