@@ -1,1 +1,6 @@
-export {}
+import '@shopify/flash-list/jestSetup'
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default
+)
