@@ -1,0 +1,1 @@
+"""Mail to the operator: feedback from the app, and alerts."""

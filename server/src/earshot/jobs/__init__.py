@@ -1,0 +1,1 @@
+"""Background jobs, which Celery runs. They never connect to Telegram."""
