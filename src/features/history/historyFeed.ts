@@ -1,0 +1,107 @@
+import { createStore } from 'zustand/vanilla'
+
+import { sleep, type Clock } from '@/platform/clock'
+import { foldText } from '@/utils/foldText'
+import type { ReadonlyStore } from '@/utils/store'
+
+import type { EntryLog } from './entryLog'
+import { isExpired, type HistoryEntry } from './historyEntry'
+
+/** `loadMore` stops once it has found this many entries. */
+const RESULT_BATCH_SIZE = 40
+/** Each read is one task; playback and rendering run between them. */
+const PAGES_PER_READ = { first: 3, max: 16 }
+
+export interface HistoryFilter {
+  query: string
+  chatId: number | null
+}
+
+export interface HistoryFeedState {
+  /** Newest first. */
+  entries: readonly HistoryEntry[]
+  status: 'idle' | 'loading' | 'failed' | 'complete'
+}
+
+/** The entries that match a filter, loaded on demand and kept current. */
+export interface HistoryFeed {
+  state: ReadonlyStore<HistoryFeedState>
+  /** Reads older pages, publishing matches as it finds them. Also retries after a failure. */
+  loadMore(): Promise<void>
+  close(): void
+}
+
+function createMatcher({ query, chatId }: HistoryFilter): (entry: HistoryEntry) => boolean {
+  const terms = foldText(query).split(' ').filter(Boolean)
+  return (entry) => {
+    if (chatId !== null && entry.chatId !== chatId) return false
+    if (terms.length === 0) return true
+    const text = foldText(`${entry.chatTitle} ${entry.sender} ${entry.preview}`)
+    return terms.every((term) => text.includes(term))
+  }
+}
+
+export function openHistoryFeed(log: EntryLog, clock: Clock, filter: HistoryFilter): HistoryFeed {
+  const isMatch = createMatcher(filter)
+  const state = createStore<HistoryFeedState>(() => ({ entries: [], status: 'idle' }))
+  /** An entry added after opening also appears in the first page that is read. */
+  const addedIds = new Set<string>()
+  let nextPageIndex = log.getLastPageIndex()
+  let isClosed = false
+
+  const unsubscribe = log.changes.subscribe((change) => {
+    const { entries } = state.getState()
+    if (change.type === 'cleared') {
+      nextPageIndex = -1
+      state.setState({ entries: [], status: 'complete' })
+    } else if (change.type === 'updated') {
+      const { entry } = change
+      state.setState({ entries: entries.map((other) => (other.id === entry.id ? entry : other)) })
+    } else if (isMatch(change.entry)) {
+      addedIds.add(change.entry.id)
+      state.setState({ entries: [change.entry, ...entries] })
+    }
+  })
+
+  const isLoading = (): boolean => !isClosed && state.getState().status === 'loading'
+
+  async function readMatches(maxPageCount: number): Promise<HistoryEntry[]> {
+    const pageCount = Math.min(maxPageCount, nextPageIndex + 1)
+    const firstIndex = nextPageIndex - pageCount + 1
+    const entries = await log.readPages(Array.from({ length: pageCount }, (_, i) => firstIndex + i))
+    nextPageIndex -= pageCount
+    const nowMs = clock.getTimeMs()
+    return entries
+      .reverse()
+      .map((entry) => (isExpired(entry, nowMs) ? { ...entry, preview: '' } : entry))
+      .filter((entry) => !addedIds.has(entry.id) && isMatch(entry))
+  }
+
+  async function loadBatch(): Promise<void> {
+    let matchCount = 0
+    for (let pageCount = PAGES_PER_READ.first; isLoading(); pageCount = PAGES_PER_READ.max) {
+      const matches = await readMatches(pageCount)
+      if (!isLoading()) return
+      matchCount += matches.length
+      if (matches.length > 0) state.setState({ entries: [...state.getState().entries, ...matches] })
+
+      if (nextPageIndex < 0) state.setState({ status: 'complete' })
+      else if (matchCount >= RESULT_BATCH_SIZE) state.setState({ status: 'idle' })
+      else await sleep(clock, 0)
+    }
+  }
+
+  return {
+    state,
+    async loadMore() {
+      const { status } = state.getState()
+      if (status === 'loading' || status === 'complete') return
+      state.setState({ status: 'loading' })
+      await loadBatch().catch(() => state.setState({ status: 'failed' }))
+    },
+    close() {
+      isClosed = true
+      unsubscribe()
+    },
+  }
+}

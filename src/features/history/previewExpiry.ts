@@ -1,0 +1,70 @@
+import { z } from 'zod'
+
+import type { CancelTimer } from '@/platform/clock'
+import type { AccountContext } from '@/services/context'
+import { HOUR_MS } from '@/utils/duration'
+
+import type { EntryLog } from './entryLog'
+import { isExpired, type HistoryEntry } from './historyEntry'
+
+const EXPIRIES_KEY = 'history/expiries'
+
+/** The earliest auto-delete time among each page's previews, by page index. */
+const expiriesSchema = z.record(z.string(), z.number())
+
+function getEarliestExpiryMs(page: readonly HistoryEntry[]): number {
+  return Math.min(...page.map((entry) => (entry.preview ? entry.expiresAtMs : null) ?? Infinity))
+}
+
+/** Erases each preview when its post's auto-delete time passes. */
+export async function startPreviewExpiry(
+  { platform, storage }: AccountContext,
+  log: EntryLog
+): Promise<void> {
+  const { clock, crashReporter } = platform
+  let expiries = (await storage.get(EXPIRIES_KEY, expiriesSchema)) ?? {}
+  let cancelTimer: CancelTimer | undefined
+
+  function setPageExpiry(pageIndex: number, expiryMs: number): void {
+    if (expiryMs === Infinity) delete expiries[pageIndex]
+    else expiries[pageIndex] = expiryMs
+    storage.set(EXPIRIES_KEY, expiries)
+  }
+
+  function scheduleErasure(): void {
+    cancelTimer?.()
+    const delayMs = Math.min(...Object.values(expiries)) - clock.getTimeMs()
+    if (delayMs === Infinity) return
+    // A timer does not count the time that the phone sleeps, so a long one would fire late.
+    cancelTimer = clock.setTimer(
+      () => void eraseExpiredPreviews().catch(crashReporter.reportError),
+      Math.min(Math.max(delayMs, 0), HOUR_MS)
+    )
+  }
+
+  async function eraseExpiredPreviews(): Promise<void> {
+    const nowMs = clock.getTimeMs()
+    for (const [pageIndex, expiryMs] of Object.entries(expiries)) {
+      if (expiryMs > nowMs) continue
+      const page = await log.updatePage(Number(pageIndex), (entry) =>
+        entry.preview && isExpired(entry, nowMs) ? { ...entry, preview: '' } : entry
+      )
+      setPageExpiry(Number(pageIndex), getEarliestExpiryMs(page))
+    }
+    scheduleErasure()
+  }
+
+  log.changes.subscribe((change) => {
+    if (change.type === 'cleared') {
+      expiries = {}
+      storage.remove(EXPIRIES_KEY)
+    } else if (change.type === 'added') {
+      const pageIndex = log.getLastPageIndex()
+      const expiryMs = getEarliestExpiryMs([change.entry])
+      if (expiryMs >= (expiries[pageIndex] ?? Infinity)) return
+      setPageExpiry(pageIndex, expiryMs)
+      scheduleErasure()
+    }
+  })
+  scheduleErasure()
+}
