@@ -1,6 +1,10 @@
 import type { Segment, TextRange } from '@/features/speech/types'
 
-export const ENGINE_IDS = ['device', 'cloudA', 'cloudB'] as const
+/** `cloudA` is Google Cloud Text-to-Speech; `cloudB` is Azure AI Speech. */
+export const CLOUD_ENGINE_IDS = ['cloudA', 'cloudB'] as const
+export type CloudEngineId = (typeof CLOUD_ENGINE_IDS)[number]
+
+export const ENGINE_IDS = ['device', ...CLOUD_ENGINE_IDS] as const
 export type EngineId = (typeof ENGINE_IDS)[number]
 
 export interface SpeechRequest {
@@ -9,6 +13,8 @@ export interface SpeechRequest {
   startIndex: number
   /** Text from a protected chat must not reach a cloud voice. */
   requiresDeviceVoice: boolean
+  /** The post has an auto-delete time, so its audio is kept in memory only. */
+  isEphemeral?: boolean
 }
 
 /** No method is called during `speak` or after `stop`. */

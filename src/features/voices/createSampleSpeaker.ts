@@ -1,0 +1,111 @@
+import { createStore } from 'zustand/vanilla'
+
+import type { AccountContext } from '@/services/context'
+import type { ReadonlyStore } from '@/utils/store'
+
+import { buildUtterance } from './device/buildUtterance'
+import { speakUtterance } from './device/speakUtterance'
+import type { Profiles } from './loadProfiles'
+import type { VoiceCatalog } from './loadVoiceCatalog'
+import type { Sound } from './sound'
+import type { VoiceOptions } from './voiceProfile'
+
+export interface Sample {
+  text: string
+  /** Defaults to the profile's language. */
+  language?: string
+  /** Defaults to the active profile. */
+  profile?: VoiceOptions
+}
+
+export type SampleFailure = 'audioBusy' | 'deviceFailed'
+export type SampleOutcome = 'finished' | 'stopped' | SampleFailure
+
+/** The player owns the media session, and lends it for the length of a sample. */
+export interface SampleAudioSession {
+  /** Pauses the player and activates the media session. Resolves to false if the system refuses. */
+  acquire(): Promise<boolean>
+  release(): void
+}
+
+interface SampleState {
+  status: 'idle' | 'preparing' | 'speaking'
+}
+
+/** Speaks the short phrases of Test buttons. It never falls back, so a failure is noticed. */
+export interface SampleSpeaker {
+  state: ReadonlyStore<SampleState>
+  /** Replaces any sample in progress. Never rejects. */
+  speak(sample: Sample): Promise<SampleOutcome>
+  stop(): void
+  setAudioSession(session: SampleAudioSession): void
+}
+
+interface ActiveSample {
+  sound: Sound | null
+  resolve(outcome: SampleOutcome): void
+}
+
+type Dependencies = AccountContext & { profiles: Profiles; voiceCatalog: VoiceCatalog }
+
+export function createSampleSpeaker(dependencies: Dependencies): SampleSpeaker {
+  const { platform, profiles, voiceCatalog } = dependencies
+  const state = createStore<SampleState>(() => ({ status: 'idle' }))
+  let audioSession: SampleAudioSession | null = null
+  let current: ActiveSample | null = null
+
+  function finish(outcome: SampleOutcome): void {
+    if (!current) return
+    const { sound, resolve } = current
+    current = null
+    sound?.stop()
+    audioSession?.release()
+    state.setState({ status: 'idle' })
+    resolve(outcome)
+  }
+
+  function startSound({ text, profile = profiles.getActive(), ...sample }: Sample): Sound {
+    const segment = { text, language: sample.language ?? profile.language }
+    const listener = {
+      onStart: () => state.setState({ status: 'speaking' }),
+      onWord: () => {},
+      onFinish: () => finish('finished'),
+    }
+    const utterance = buildUtterance(segment, voiceCatalog.state.getState().device, profile, 1)
+    return speakUtterance(platform, utterance, {
+      ...listener,
+      onError: () => finish('deviceFailed'),
+    })
+  }
+
+  async function start(sample: Sample, activeSample: ActiveSample): Promise<void> {
+    const isGranted = await audioSession?.acquire().catch(() => false)
+    if (current !== activeSample) return
+    if (isGranted) activeSample.sound = startSound(sample)
+    else finish('audioBusy')
+  }
+
+  const stop = (): void => finish('stopped')
+  dependencies.onClose(stop)
+  dependencies.onClose(
+    platform.mediaSession.subscribe(({ type }) => {
+      if (type === 'focusLost' || type === 'headphonesRemoved') stop()
+    })
+  )
+
+  return {
+    state,
+    speak(sample) {
+      stop()
+      return new Promise((resolve) => {
+        current = { sound: null, resolve }
+        state.setState({ status: 'preparing' })
+        void start(sample, current)
+      })
+    },
+    stop,
+    setAudioSession(session) {
+      audioSession = session
+    },
+  }
+}
