@@ -1,7 +1,7 @@
 """Configuration. Each field is read from the environment variable of its name in upper case."""
 
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal, Self
 
 from pydantic import (
     AfterValidator,
@@ -11,6 +11,7 @@ from pydantic import (
     PositiveFloat,
     PositiveInt,
     SecretStr,
+    model_validator,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
@@ -36,7 +37,37 @@ class DatabaseSettings(BaseSettings):
     database_url: str = Field(repr=False)
 
 
-class Settings(DatabaseSettings):
+class JobSettings(DatabaseSettings):
+    """The part of the settings that the Celery worker needs. It holds no key to an account."""
+
+    avatar_directory: Path = Field(default_factory=lambda: Path.home() / ".cache/earshot/avatars")
+    # The default is the PGMQ transport on DATABASE_URL.
+    celery_broker_url: str | None = Field(None, repr=False)
+    # The broker delivers a task again when no worker has acknowledged it within this time.
+    job_visibility_timeout_seconds: PositiveInt = 300
+    mail_poll_interval_seconds: PositiveFloat = 10
+    mail_retry_seconds: PositiveFloat = 60
+
+    smtp_host: str | None = None
+    smtp_port: PositiveInt = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_from: str = ""
+    operator_email: str = ""
+
+    @property
+    def is_mail_enabled(self) -> bool:
+        return self.smtp_host is not None
+
+    @model_validator(mode="after")
+    def check_mail_addresses(self) -> Self:
+        if self.is_mail_enabled and not ("@" in self.mail_from and "@" in self.operator_email):
+            raise ValueError("SMTP_HOST requires mail addresses in MAIL_FROM and OPERATOR_EMAIL")
+        return self
+
+
+class Settings(JobSettings):
     telegram_api_id: PositiveInt
     telegram_api_hash: SecretStr
     # The first key protects new tokens. Tokens issued under the other keys stay valid.
@@ -46,7 +77,6 @@ class Settings(DatabaseSettings):
     allowed_phones: Annotated[list[Phone], NoDecode, CommaSeparated] = Field([], repr=False)
     # The proxy addresses and networks whose X-Forwarded-For header is trusted.
     trusted_proxies: Annotated[list[str], NoDecode, CommaSeparated] = []
-    avatar_directory: Path = Field(default_factory=lambda: Path.home() / ".cache/earshot/avatars")
 
     session_lifetime_days: PositiveInt = 180
     sign_in_lifetime_seconds: PositiveInt = 900

@@ -4,6 +4,7 @@ from alembic import context
 from sqlalchemy import NullPool, create_engine, func, select
 
 import earshot.auth.models
+import earshot.feedback.models
 import earshot.leases.models
 import earshot.limits.models  # noqa: F401 (importing a model adds its table to the metadata)
 from earshot.database import Base
