@@ -1,0 +1,218 @@
+import type { StoreApi } from 'zustand/vanilla'
+
+import type { Post } from '@/api/generated'
+import type { Speaker } from '@/features/voices/types'
+import type { CancelTimer } from '@/platform/clock'
+import type { AccountContext } from '@/services/context'
+import { MINUTE_MS, SECOND_MS } from '@/utils/duration'
+import { createEmitter } from '@/utils/emitter'
+
+import type { AudioSession } from './audioSession'
+import type { NarrationListener, Narrator } from './narrator'
+import type { Playlist } from './playlist'
+import { isSamePost } from './position'
+import type { Playback, PostRecorder } from './postRecorder'
+import { getTextShareBefore } from './track'
+import {
+  isSpeechActive,
+  type Player,
+  type PlayerError,
+  type PlayerEvent,
+  type PlayerState,
+} from './types'
+
+const PREVIOUS_POST_WINDOW_MS = 3 * SECOND_MS
+const WAITING_TIMEOUT_MS = 30 * MINUTE_MS
+
+export interface PlayerParts {
+  state: StoreApi<PlayerState>
+  playlist: Playlist
+  narrator: Narrator
+  recorder: PostRecorder
+  audioSession: AudioSession
+}
+
+/** The transport: the state machine behind every control. */
+export function createPlayer(
+  context: AccountContext & { speaker: Speaker },
+  { state, playlist, narrator, recorder, audioSession }: PlayerParts
+): Player {
+  const { platform, i18n, modeSettings, readingRules, speaker, onClose } = context
+  const events = createEmitter<PlayerEvent>()
+  let isChangingTrack = false
+  let isPauseRequested = false
+  let cancelWaitingTimer: CancelTimer | undefined
+
+  const isActive = (): boolean => isSpeechActive(state.getState().status)
+  const isWaiting = (): boolean => state.getState().status === 'waiting'
+
+  function halt(changes: Partial<PlayerState> = {}): void {
+    narrator.stop()
+    cancelWaitingTimer?.()
+    isPauseRequested = false
+    const { post, status } = state.getState()
+    const haltedStatus = post && status !== 'idle' ? 'paused' : 'idle'
+    state.setState({ status: haltedStatus, isInterrupted: false, ...changes })
+  }
+
+  const pause = (): void => halt()
+  const stop = (): void => halt({ status: 'idle' })
+  const fail = (error: PlayerError): void => halt({ error })
+
+  function waitForPosts(): void {
+    if (isPauseRequested || modeSettings.getState().mode === 'batch') return stop()
+    cancelWaitingTimer = platform.clock.setTimer(stop, WAITING_TIMEOUT_MS)
+    state.setState({ status: 'waiting' })
+  }
+
+  const trackListener: NarrationListener = {
+    onSegmentStart: () => state.setState({ status: 'playing' }),
+    onFinish: () => changeTrack(finishTrack),
+    onStopped: speak,
+    onError: () => fail('speechFailed'),
+  }
+  const caughtUpListener = { ...trackListener, onFinish: waitForPosts, onError: waitForPosts }
+
+  function speak(): void {
+    if (isPauseRequested) return pause()
+    cancelWaitingTimer?.()
+    state.setState({ status: 'preparing', error: null })
+    if (audioSession.isRunning()) startNarration()
+    else void audioSession.activate().then(handleActivation)
+  }
+
+  function startNarration(): void {
+    if (playlist.getTrack()) narrator.speakTrack(trackListener)
+    else narrator.speakMessage(i18n.t('player.caughtUp'), caughtUpListener)
+  }
+
+  /** Several commands can await one activation; only the state at its end counts. */
+  function handleActivation(isGranted: boolean): void {
+    if (!isActive() || narrator.isSpeaking()) return
+    if (!isGranted) {
+      halt({ error: 'focusRefused', isInterrupted: state.getState().isInterrupted })
+    } else if (audioSession.isRunning()) {
+      state.setState({ isInterrupted: false })
+      startNarration()
+    }
+  }
+
+  /** Silences the speaker, applies `move`, and continues in the same mode with the post then due. */
+  function changeTrack(move?: () => void): void {
+    isChangingTrack = true
+    try {
+      narrator.stop()
+      move?.()
+      playlist.reload()
+    } finally {
+      isChangingTrack = false
+    }
+    const hasTrack = playlist.getTrack() !== null
+    if (isActive() || (isWaiting() && hasTrack)) speak()
+    else if (!hasTrack && state.getState().status === 'paused') stop()
+  }
+
+  function startPlayback(move?: () => void): void {
+    const wasActive = isActive()
+    changeTrack(move)
+    if (wasActive) return
+    events.emit('playRequested')
+    if (!isActive()) speak()
+  }
+
+  function describePlayback(post: Post, listenedMs: number): Playback {
+    return { post, listenedMs, engine: narrator.getEngine() }
+  }
+
+  function finishTrack(): void {
+    const track = playlist.getTrack()
+    if (!track) return
+    const spokenShare = getTextShareBefore(track.segments, state.getState().spokenSegmentCount)
+    recorder.recordHeard(describePlayback(track.post, track.listenedMs), 1 - spokenShare)
+    playlist.moveForward()
+    events.emit('postHeard')
+  }
+
+  function skipTrack(): void {
+    const track = playlist.getTrack()
+    if (!track) return
+    recorder.recordSkipped(describePlayback(track.post, track.listenedMs))
+    playlist.moveForward()
+  }
+
+  function play(): void {
+    if (!isActive()) startPlayback()
+  }
+
+  function next(): void {
+    if (playlist.getTrack()) changeTrack(skipTrack)
+  }
+
+  playlist.changes.subscribe(() => {
+    if (!isChangingTrack && playlist.isStale()) changeTrack()
+  })
+  onClose(
+    readingRules.subscribe((rules, previous) => {
+      const isHeadlinesChange = rules.isHeadlinesOnly !== previous.isHeadlinesOnly
+      if (playlist.getTrack() && (isHeadlinesChange || !isActive())) changeTrack()
+    })
+  )
+  onClose(
+    modeSettings.subscribe(({ mode }) => {
+      if (mode === 'batch' && isWaiting()) stop()
+    })
+  )
+  onClose(stop)
+  changeTrack()
+
+  return {
+    state,
+    word: narrator.word,
+    events,
+    play,
+    pause,
+    stop,
+    next,
+    toggle: () => (isActive() ? pause() : play()),
+    previous: () =>
+      changeTrack(() => {
+        const isAtStart = (playlist.getTrack()?.listenedMs ?? 0) < PREVIOUS_POST_WINDOW_MS
+        if (isAtStart && playlist.moveBack()) return
+        playlist.updateTrack({ segmentIndex: 0, listenedMs: 0 })
+      }),
+    skipChannel() {
+      const chatId = playlist.getTrack()?.post.chatId
+      if (chatId === undefined) return
+      changeTrack(() => {
+        skipTrack()
+        playlist.moveOutOfChat(chatId)
+      })
+    },
+    skipPost(post) {
+      if (isSamePost(post, state.getState().post)) next()
+      else recorder.recordSkipped(describePlayback(post, 0))
+    },
+    playPost: (post) => startPlayback(() => playlist.moveToPost(post)),
+    playFromSegment: (segmentIndex) => startPlayback(() => playlist.updateTrack({ segmentIndex })),
+    playFullPost: () => startPlayback(() => playlist.updateTrack({ isFullPost: true })),
+    pauseAfterSentence() {
+      if (state.getState().status === 'playing') {
+        isPauseRequested = true
+        speaker.stopAfterSentence()
+      } else {
+        pause()
+      }
+      return () => {
+        isPauseRequested = false
+      }
+    },
+    interrupt() {
+      const { post, isInterrupted } = state.getState()
+      halt({ isInterrupted: post !== null && !isPauseRequested && (isInterrupted || isActive()) })
+    },
+    resumeAfterInterruption() {
+      if (state.getState().isInterrupted && !isActive()) speak()
+    },
+    dismissError: () => state.setState({ error: null }),
+  }
+}

@@ -1,0 +1,52 @@
+import type { SleepTimer } from '@/features/modes/sleepTimer'
+import type { Speaker, UpcomingSpeech } from '@/features/voices/types'
+import type { AccountContext } from '@/services/context'
+
+import type { Playlist } from './playlist'
+import { isSpeechActive, type Player } from './types'
+
+const NO_UPCOMING_SPEECH: UpcomingSpeech = { play: null, next: null, nextChat: null }
+
+/** Tells the speaker what Play, Next and skip-channel would speak, whenever that changes. */
+export function startSpeechPrefetch(
+  dependencies: AccountContext & { speaker: Speaker; player: Player; sleepTimer: SleepTimer },
+  playlist: Playlist
+): void {
+  const { platform, readingRules, speaker, player, sleepTimer, onClose } = dependencies
+  const { appState } = platform.system
+  let preparedJson = JSON.stringify(NO_UPCOMING_SPEECH)
+  let isScheduled = false
+
+  function getUpcomingSpeech(): UpcomingSpeech {
+    if (isSpeechActive(player.state.getState().status)) {
+      const isLastPost = sleepTimer.state.getState().remainingPostCount === 1
+      return isLastPost ? NO_UPCOMING_SPEECH : { ...playlist.getUpcomingSpeech(), play: null }
+    }
+    // A background fetch must not spend the user's cloud characters.
+    return appState.getState().isForeground ? playlist.getUpcomingSpeech() : NO_UPCOMING_SPEECH
+  }
+
+  function prepare(): void {
+    isScheduled = false
+    const upcoming = getUpcomingSpeech()
+    const json = JSON.stringify(upcoming)
+    if (json === preparedJson) return
+    preparedJson = json
+    speaker.prepare(upcoming)
+  }
+
+  /** One command publishes several intermediate states; only the last is worth a request. */
+  function schedule(): void {
+    if (!isScheduled) queueMicrotask(prepare)
+    isScheduled = true
+  }
+
+  player.state.subscribe((current, previous) => {
+    if (current.status !== previous.status || current.segments !== previous.segments) schedule()
+  })
+  playlist.changes.subscribe(schedule)
+  sleepTimer.state.subscribe(schedule)
+  onClose(readingRules.subscribe(schedule))
+  onClose(appState.subscribe(schedule))
+  schedule()
+}
