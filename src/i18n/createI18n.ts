@@ -1,3 +1,5 @@
+import './pluralRules'
+
 import { createInstance, type i18n as I18n } from 'i18next'
 
 import type { Locale } from './locale'

@@ -14,3 +14,14 @@ export function selectLocale(languageTags: readonly string[]): Locale {
 export function isLocale(language: string): language is Locale {
   return LOCALES.some((locale) => locale === language)
 }
+
+/** Each language in its own words, so that a user can find it whatever the current language. */
+export const LOCALE_NAMES: Record<Locale, string> = {
+  vi: 'Tiếng Việt',
+  en: 'English',
+  zh: '中文',
+  ja: '日本語',
+  ko: '한국어',
+  ru: 'Русский',
+  fr: 'Français',
+}

@@ -1,6 +1,7 @@
 import common from './common.json'
 import feedback from './feedback.json'
 import history from './history.json'
+import languages from './languages.json'
 import modes from './modes.json'
 import player from './player.json'
 import rules from './rules.json'
@@ -16,6 +17,7 @@ export const zh = {
   common,
   feedback,
   history,
+  languages,
   modes,
   player,
   rules,

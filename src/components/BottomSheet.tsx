@@ -1,0 +1,201 @@
+import X from 'lucide-react-native/icons/x'
+import {
+  createContext,
+  memo,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react'
+import { useTranslation } from 'react-i18next'
+import {
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native'
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { createThemedStyles, MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADIUS, SPACING } from '@/theme'
+
+import { AppText } from './AppText'
+import { IconButton } from './IconButton'
+
+type CloseSheet = (followUp?: () => void) => void
+
+const CloseSheetContext = createContext<CloseSheet | null>(null)
+
+/**
+ * Returns a function that closes the enclosing sheet, then runs its `followUp`. iOS cannot present
+ * a screen or a second sheet while the first is on screen.
+ */
+export function useCloseSheet(): CloseSheet {
+  const closeSheet = useContext(CloseSheetContext)
+  if (!closeSheet) throw new Error('useCloseSheet requires an enclosing BottomSheet')
+  return closeSheet
+}
+
+export type SheetProps = {
+  isVisible: boolean
+  title: string
+  /** Must set `isVisible` to false. */
+  onClose(): void
+}
+
+type BottomSheetProps = SheetProps & {
+  /** Gives the sheet its full height and no scroll view, for content that brings its own list. */
+  isFullHeight?: boolean
+  children: ReactNode
+}
+
+export function BottomSheet(props: BottomSheetProps): ReactElement | null {
+  const { isVisible } = props
+  const exitDurationMs = useReducedMotion() ? 0 : MOTION_DURATION_MS
+  const [isMounted, setIsMounted] = useState(isVisible)
+  if (isVisible && !isMounted) setIsMounted(true)
+
+  useEffect(() => {
+    if (isVisible || !isMounted) return
+    const timer = setTimeout(() => setIsMounted(false), exitDurationMs)
+    return () => clearTimeout(timer)
+  }, [exitDurationMs, isMounted, isVisible])
+
+  return isMounted ? <SheetModal {...props} /> : null
+}
+
+function SheetModal(props: BottomSheetProps): ReactElement {
+  const { isVisible, title, onClose, isFullHeight } = props
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const { height: windowHeight } = useWindowDimensions()
+  const followUpRef = useRef<(() => void) | undefined>(undefined)
+  const progress = useSharedValue(0)
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }))
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - progress.get()) * windowHeight }],
+  }))
+
+  useEffect(() => {
+    progress.set(withTiming(isVisible ? 1 : 0, { duration: MOTION_DURATION_MS }))
+  }, [isVisible, progress])
+
+  useEffect(() => {
+    function runFollowUp(): void {
+      // The native modal is dismissed in the frame that unmounts it.
+      const followUp = followUpRef.current
+      if (followUp) requestAnimationFrame(() => followUp())
+    }
+    return runFollowUp
+  }, [])
+
+  function closeSheet(followUp?: () => void): void {
+    if (!isVisible) return
+    followUpRef.current = followUp
+    onClose()
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Animated.View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={() => closeSheet()}
+        style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.frame, { paddingTop: insets.top + SPACING.xl }]}
+      >
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            isFullHeight && styles.fill,
+            { paddingBottom: insets.bottom },
+            slideStyle,
+          ]}
+        >
+          <CloseSheetContext value={closeSheet}>
+            <SheetContent {...props} />
+          </CloseSheetContext>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  )
+}
+
+/** Keeps its last content during the exit animation, when the owner has already cleared it. */
+const SheetContent = memo(
+  function SheetContent({ title, isFullHeight, children }: BottomSheetProps): ReactElement {
+    const { t } = useTranslation()
+    const styles = useStyles()
+    const closeSheet = useCloseSheet()
+    return (
+      <>
+        <View style={styles.header}>
+          <AppText
+            role="heading"
+            variant="heading"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.4}
+            style={styles.fill}
+          >
+            {title}
+          </AppText>
+          <IconButton label={t('common.close')} icon={X} variant="quiet" onPress={closeSheet} />
+        </View>
+        {isFullHeight ? (
+          children
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
+      </>
+    )
+  },
+  (_, nextProps) => !nextProps.isVisible
+)
+
+const useStyles = createThemedStyles((colors) => ({
+  scrim: { backgroundColor: colors.scrim },
+  frame: { alignItems: 'center', flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    backgroundColor: colors.background,
+    borderColor: colors.border,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    borderTopWidth: 1,
+    flexShrink: 1,
+    maxWidth: MAX_CONTENT_WIDTH,
+    width: '100%',
+  },
+  fill: { flex: 1 },
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    padding: SPACING.sm,
+    paddingLeft: SPACING.lg + SPACING.xs,
+  },
+  content: { gap: SPACING.md, paddingBottom: SPACING.lg, paddingHorizontal: SPACING.lg },
+}))

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { SPACING } from '@/theme'
+
+import { AppText } from './AppText'
+import { BottomSheet, useCloseSheet, type SheetProps } from './BottomSheet'
+import { Button } from './Button'
+
+type ConfirmButtonsProps = {
+  confirmLabel: string
+  cancelLabel?: string
+  isDestructive?: boolean
+  /** Called after the sheet has closed. */
+  onConfirm(): void
+}
+
+type ConfirmSheetProps = SheetProps &
+  ConfirmButtonsProps & {
+    /** Says what will be lost. */
+    message: string
+  }
+
+export function ConfirmSheet({
+  isVisible,
+  title,
+  onClose,
+  message,
+  ...buttonProps
+}: ConfirmSheetProps): ReactElement {
+  return (
+    <BottomSheet isVisible={isVisible} title={title} onClose={onClose}>
+      <AppText color="textSecondary" style={styles.message}>
+        {message}
+      </AppText>
+      <ConfirmButtons {...buttonProps} />
+    </BottomSheet>
+  )
+}
+
+function ConfirmButtons({
+  confirmLabel,
+  cancelLabel,
+  isDestructive = true,
+  onConfirm,
+}: ConfirmButtonsProps): ReactElement {
+  const { t } = useTranslation()
+  const closeSheet = useCloseSheet()
+  return (
+    <View style={styles.buttons}>
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        onPress={() => closeSheet(onConfirm)}
+      />
+      <Button label={cancelLabel ?? t('common.cancel')} variant="plain" onPress={closeSheet} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  message: { paddingHorizontal: SPACING.xs },
+  buttons: { gap: SPACING.sm, paddingTop: SPACING.sm },
+})

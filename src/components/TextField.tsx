@@ -1,0 +1,104 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react'
+import { View, type TextInput, type TextInputProps } from 'react-native'
+
+import { createThemedStyles, RADIUS, SPACING, useIsLargeText } from '@/theme'
+
+import { AppText } from './AppText'
+import { BareInput } from './BareInput'
+import { Icon } from './Icon'
+import { useAnnouncement } from './useAnnounce'
+
+type TextFieldProps = Omit<TextInputProps, 'style'> & {
+  label: string
+  /** Announced when it appears. */
+  error?: string | null
+  /** Stands below the field while there is no error. */
+  hint?: string
+  /** Stands before the box: a country button. */
+  leading?: ReactNode
+  /** Stands inside the box: a show-password button. */
+  trailing?: ReactNode
+  ref?: Ref<TextInput>
+}
+
+export function TextField({
+  label,
+  error,
+  hint,
+  leading,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const styles = useStyles()
+  const isLargeText = useIsLargeText()
+  const [isFocused, setIsFocused] = useState(false)
+  const message = error || hint
+  useAnnouncement(error)
+
+  return (
+    <View style={styles.field}>
+      <AppText aria-hidden variant="label" weight="semiBold">
+        {label}
+      </AppText>
+      <View style={[styles.line, !isLargeText && styles.horizontal]}>
+        {leading}
+        <View
+          style={[
+            styles.box,
+            !isLargeText && styles.fill,
+            isFocused && styles.focusedBox,
+            error ? styles.invalidBox : undefined,
+          ]}
+        >
+          <BareInput
+            {...inputProps}
+            aria-label={label}
+            accessibilityHint={message}
+            onFocus={(event) => {
+              setIsFocused(true)
+              onFocus?.(event)
+            }}
+            onBlur={(event) => {
+              setIsFocused(false)
+              onBlur?.(event)
+            }}
+            style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          />
+          {trailing}
+        </View>
+      </View>
+      {message ? (
+        <View style={styles.message}>
+          {error ? <Icon icon={CircleAlert} color="danger" size={18} /> : null}
+          <AppText variant="caption" color={error ? 'danger' : 'textSecondary'} style={styles.fill}>
+            {message}
+          </AppText>
+        </View>
+      ) : null}
+    </View>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: { gap: SPACING.sm },
+  line: { gap: SPACING.sm },
+  horizontal: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  box: {
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    borderColor: colors.controlBorder,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    flexDirection: 'row',
+    padding: 1,
+  },
+  focusedBox: { borderColor: colors.primary, borderWidth: 2, padding: 0 },
+  invalidBox: { borderColor: colors.danger },
+  input: { minHeight: 50, paddingHorizontal: 14, paddingVertical: SPACING.md },
+  multilineInput: { maxHeight: 220, minHeight: 140, textAlignVertical: 'top' },
+  message: { flexDirection: 'row', gap: 6 },
+}))

@@ -1,0 +1,21 @@
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react'
+
+import { getTheme, LIGHT_THEME, type Theme } from './theme'
+
+export const ThemeContext = createContext<Theme>(LIGHT_THEME)
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext)
+}
+
+type ChatThemeProps = {
+  /** Null selects the untinted theme. */
+  chatId: number | null
+  children: ReactNode
+}
+
+/** Gives its descendants the chat's hue. */
+export function ChatTheme({ chatId, children }: ChatThemeProps): ReactElement {
+  const { isDark } = useTheme()
+  return <ThemeContext value={getTheme(isDark, chatId)}>{children}</ThemeContext>
+}

@@ -1,0 +1,8 @@
+export { AVATAR_TEXT_COLOR, getChatTint } from './chatTints'
+export { getPressedColor, type ColorName, type Colors } from './colors'
+export { createThemedStyles } from './createThemedStyles'
+export * from './metrics'
+export { getTheme, type Theme } from './theme'
+export { ChatTheme, ThemeContext, useTheme } from './ThemeContext'
+export * from './typography'
+export { useIsLargeText } from './useIsLargeText'
