@@ -51,7 +51,42 @@ export interface PostStore {
   batch(applyChanges: () => void): void
 }
 
+/** The store with the operations that only the sync uses. */
+export interface WritablePostStore extends PostStore {
+  /** The chat's cached posts of every status, in no particular order. */
+  listByChat(chatId: number): CachedMessage[]
+  /** Queues the posts that are not cached yet. */
+  add(posts: readonly Post[]): void
+  remove(keys: readonly string[], cause: RemovalCause): void
+  /** Removes finished posts, the earliest finished first, until at most `cacheLimit` are cached. */
+  evict(cacheLimit: number): void
+}
+
 export interface PostSync {
   /** Fetches a post again for a replay. Resolves to null if it was deleted; rejects if offline. */
   fetchPost(post: PostId & Pick<Post, 'lastMessageId'>): Promise<Post | null>
+}
+
+export interface SyncState {
+  /** True while posts may be about to arrive, so that an empty queue is not yet "caught up". */
+  isFetching: boolean
+  /** An estimate of each source's posts that are not cached yet. A source with none is absent. */
+  waitingCounts: ReadonlyMap<number, number>
+}
+
+export interface BacklogSkip {
+  /** Includes the estimate for posts that were not cached yet. */
+  skippedCount: number
+  undo(): void
+}
+
+export interface Sync extends PostSync {
+  state: ReadonlyStore<SyncState>
+  start(): void
+  /** Fetches new posts and sends the outbox. Never rejects, and resolves within 25 s. */
+  runBackgroundFetch(): Promise<void>
+  /** Skips all of the chat's posts, cached or not, except the playing one. Works offline. */
+  skipBacklog(chatId: number): BacklogSkip
+  /** Makes chats that are about to be selected start at `sinceMs`. If it rejects, none changes. */
+  skipPostsBefore(chatIds: readonly number[], sinceMs: number): Promise<void>
 }

@@ -1,0 +1,154 @@
+import type { CancelTimer } from '@/platform/clock'
+import type { Platform } from '@/platform/platform'
+import { SECOND_MS } from '@/utils/duration'
+
+import { ApiError, createRefusalError } from './ApiError'
+import { REPLY_TYPES, type PushFrame, type RequestFrame, type SendRequest } from './frames'
+import type { ServerFrame } from './generated'
+import { zServerFrame } from './generated/zod.gen'
+
+export const SILENCE_TIMEOUT_MS = 10 * SECOND_MS
+// Both stay below the server's limits, which are 16 requests and 30 frames a second.
+const MAX_REQUESTS_IN_FLIGHT = 12
+const MAX_REQUESTS_PER_SECOND = 25
+
+export interface StreamListener {
+  onPush?(frame: PushFrame): void
+  /** The socket failed, timed out or was refused. Not called after `close`. */
+  onFailure?(error: ApiError): void
+}
+
+export interface Stream {
+  request: SendRequest
+  /** Rejects the unanswered requests. */
+  close(): void
+}
+
+interface PendingRequest {
+  frame: RequestFrame
+  resolve(reply: ServerFrame): void
+  reject(error: ApiError): void
+  cancelTimeout?: CancelTimer
+}
+
+/** Opens one socket to the server and matches replies to requests. It never reconnects. */
+export function openStream(
+  { clock, crashReporter, network }: Pick<Platform, 'clock' | 'crashReporter' | 'network'>,
+  serverUrl: string,
+  listener: StreamListener = {}
+): Stream {
+  const unsentRequests: PendingRequest[] = []
+  const sentRequests = new Map<number, PendingRequest>()
+  let nextRequestId = 1
+  let recentRequestCount = 0
+  let isOpen = false
+  let closeError: ApiError | null = null
+
+  const cancelOpenTimeout = startSilenceTimeout()
+  const socket = network.openSocket(`${serverUrl.replace(/^http/, 'ws')}/v1/stream`, {
+    onOpen() {
+      cancelOpenTimeout()
+      isOpen = true
+      sendRequests()
+    },
+    onMessage(text) {
+      const frame = closeError ? null : parseFrame(text)
+      if (frame) handleFrame(frame)
+    },
+    onClose: () => fail(new ApiError('network')),
+  })
+
+  function startSilenceTimeout(): CancelTimer {
+    return clock.setTimer(() => fail(new ApiError('timeout')), SILENCE_TIMEOUT_MS)
+  }
+
+  function restartTimeout(request: PendingRequest | undefined): void {
+    if (!request) return
+    request.cancelTimeout?.()
+    request.cancelTimeout = startSilenceTimeout()
+  }
+
+  function sendRequests(): void {
+    while (
+      isOpen &&
+      sentRequests.size < MAX_REQUESTS_IN_FLIGHT &&
+      recentRequestCount < MAX_REQUESTS_PER_SECOND
+    ) {
+      const request = unsentRequests.shift()
+      if (!request) return
+      if (recentRequestCount++ === 0) clock.setTimer(resetRateLimit, SECOND_MS)
+      const id = nextRequestId++
+      sentRequests.set(id, request)
+      restartTimeout(request)
+      socket.send(JSON.stringify({ ...request.frame, id }))
+    }
+  }
+
+  function resetRateLimit(): void {
+    recentRequestCount = 0
+    sendRequests()
+  }
+
+  function parseFrame(text: string): ServerFrame | null {
+    try {
+      return zServerFrame.parse(JSON.parse(text))
+    } catch (error) {
+      crashReporter.reportError(error)
+      return null
+    }
+  }
+
+  function handleFrame(frame: ServerFrame): void {
+    if (!('id' in frame)) return listener.onPush?.(frame)
+    if (frame.type === 'progress') return restartTimeout(sentRequests.get(frame.id))
+    if (frame.type === 'post.batch') {
+      restartTimeout(sentRequests.get(frame.id))
+      return listener.onPush?.(frame)
+    }
+    if (frame.id !== null) return settleRequest(frame.id, frame)
+    if (frame.type === 'error') fail(createRefusalError(frame, clock))
+  }
+
+  function settleRequest(id: number, reply: ServerFrame): void {
+    const request = sentRequests.get(id)
+    if (!request) return
+    sentRequests.delete(id)
+    request.cancelTimeout?.()
+    if (reply.type === REPLY_TYPES[request.frame.type]) request.resolve(reply)
+    else if (reply.type === 'error') request.reject(createRefusalError(reply, clock))
+    else request.reject(new ApiError('invalidResponse'))
+    sendRequests()
+  }
+
+  function closeWithError(error: ApiError): void {
+    if (closeError) return
+    closeError = error
+    isOpen = false
+    cancelOpenTimeout()
+    socket.close()
+    for (const request of [...sentRequests.values(), ...unsentRequests]) {
+      request.cancelTimeout?.()
+      request.reject(error)
+    }
+  }
+
+  function fail(error: ApiError): void {
+    if (closeError) return
+    closeWithError(error)
+    listener.onFailure?.(error)
+  }
+
+  function request(frame: RequestFrame): Promise<ServerFrame> {
+    return new Promise((resolve, reject) => {
+      if (closeError) return reject(closeError)
+      unsentRequests.push({ frame, resolve, reject })
+      sendRequests()
+    })
+  }
+
+  return {
+    // `settleRequest` checks the reply's type against `REPLY_TYPES`.
+    request: request as SendRequest,
+    close: () => closeWithError(new ApiError('network')),
+  }
+}

@@ -1,0 +1,55 @@
+import { z } from 'zod'
+import { shallow } from 'zustand/vanilla/shallow'
+
+import type { StorageScope } from '@/storage/types'
+
+const KEY_PREFIX = 'cursor:'
+
+const chatPositionSchema = z.object({
+  chatId: z.int(),
+  cursor: z.int(),
+  /** The chat's newest message, as last reported. */
+  topMessageId: z.int(),
+  /** The read marker up to which the cache has been reconciled, or which this app has sent. */
+  readMessageId: z.int(),
+  /** The `getEditRevision` at which the cached posts were last known to be current. */
+  editRevision: z.int().nullable(),
+})
+
+export type ChatPosition = z.infer<typeof chatPositionSchema>
+
+/** How far each chat has been fetched. A change joins the caller's storage transaction. */
+export interface CursorStore {
+  get(chatId: number): ChatPosition
+  update(chatId: number, changes: Partial<ChatPosition>): void
+}
+
+export async function loadCursorStore({
+  storage,
+}: {
+  storage: StorageScope
+}): Promise<CursorStore> {
+  const positions = await storage.getMany(await storage.listKeys(KEY_PREFIX), chatPositionSchema)
+
+  function get(chatId: number): ChatPosition {
+    return (
+      positions.get(KEY_PREFIX + chatId) ?? {
+        chatId,
+        cursor: 0,
+        topMessageId: 0,
+        readMessageId: 0,
+        editRevision: null,
+      }
+    )
+  }
+
+  return {
+    get,
+    update(chatId, changes) {
+      const position = { ...get(chatId), ...changes }
+      if (shallow(position, get(chatId))) return
+      positions.set(KEY_PREFIX + chatId, position)
+      storage.set(KEY_PREFIX + chatId, position)
+    },
+  }
+}
