@@ -11,7 +11,7 @@ import type { AppContext } from './context'
 import { createAccountServices } from './createAccountServices'
 import { loadAppContext, resetPreferences } from './loadAppContext'
 
-export interface Services extends Omit<AppContext, 'storage'>, VoiceSettings {
+export interface Services extends AppContext, VoiceSettings {
   auth: Auth
   account: AccountLifecycle
   queryClient: QueryClient

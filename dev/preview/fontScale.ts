@@ -1,0 +1,35 @@
+import { Dimensions, type TextProps } from 'react-native'
+
+const TEXT_SELECTOR = '[dir="auto"], input, textarea'
+
+interface Fiber {
+  memoizedProps: TextProps | null
+  return: Fiber | null
+}
+
+/** react-native-web drops the scaling props, so they are read from the element's component. */
+function getScaleLimit(element: HTMLElement): number {
+  const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'))
+  const hostFiber = fiberEntry?.[1] as Fiber | undefined
+  const props = [hostFiber?.return, hostFiber?.return?.return].map((fiber) => fiber?.memoizedProps)
+  if (props.some((textProps) => textProps?.allowFontScaling === false)) return 1
+  return Math.min(...props.map((textProps) => textProps?.maxFontSizeMultiplier ?? Infinity))
+}
+
+/** Enlarges text as the phone's text size setting does; browsers have no such setting. */
+export function emulateFontScale(fontScale: number): void {
+  const getDimensions = Dimensions.get.bind(Dimensions)
+  Dimensions.get = (dimension) => Object.assign(getDimensions(dimension), { fontScale })
+
+  const scaledElements = new WeakSet<HTMLElement>()
+  new MutationObserver(() => {
+    for (const element of document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)) {
+      if (scaledElements.has(element)) continue
+      scaledElements.add(element)
+      const scale = Math.min(fontScale, getScaleLimit(element))
+      const { fontSize, lineHeight } = getComputedStyle(element)
+      element.style.fontSize = `calc(${fontSize} * ${scale})`
+      if (lineHeight !== 'normal') element.style.lineHeight = `calc(${lineHeight} * ${scale})`
+    }
+  }).observe(document.body, { childList: true, subtree: true })
+}

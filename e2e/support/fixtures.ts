@@ -1,0 +1,16 @@
+import { test as base, expect } from '@playwright/test'
+
+import { AppDriver } from './appDriver'
+
+export { expect }
+
+export const test = base.extend<{ app: AppDriver; fontScale: number }>({
+  fontScale: [1, { option: true }],
+  /** Fails the test if the app throws or reports an error. */
+  async app({ page, fontScale }, runTest) {
+    const pageErrors: string[] = []
+    page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message))
+    await runTest(new AppDriver(page, fontScale))
+    expect(pageErrors).toEqual([])
+  },
+})
