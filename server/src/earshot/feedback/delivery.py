@@ -14,7 +14,7 @@ from earshot.settings import JobSettings
 
 _SMTP_TIMEOUT_SECONDS = 20
 
-logger = structlog.get_logger(__name__)
+logger = structlog.get_logger()
 
 
 def _build_message(mail: Mail, settings: JobSettings) -> EmailMessage:
@@ -53,7 +53,7 @@ async def deliver_mail(engine: AsyncEngine, settings: JobSettings, mail_id: UUID
         logger.warning(
             "mail.deferred",
             mail_id=mail_id,
-            error=type(error).__name__,
+            error_type=type(error).__name__,
             smtp_code=getattr(error, "code", None),
         )
     else:

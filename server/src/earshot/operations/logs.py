@@ -12,6 +12,13 @@ import traceback
 import structlog
 from structlog.typing import EventDict, Processor, WrappedLogger
 
+from earshot.operations.metrics import LOG_EVENTS
+
+
+def _count_event(_logger: WrappedLogger, _method: str, event: EventDict) -> EventDict:
+    LOG_EVENTS.labels(event["event"], event.get("error", "")).inc()
+    return event
+
 
 def _describe_exception(_logger: WrappedLogger, _method: str, event: EventDict) -> EventDict:
     """Replace `exc_info` with the exception's type and stack."""
@@ -56,7 +63,11 @@ def configure_logging() -> None:
         _describe_exception,
     ]
     structlog.configure(
-        processors=[*shared_processors, structlog.stdlib.ProcessorFormatter.wrap_for_formatter],
+        processors=[
+            _count_event,
+            *shared_processors,
+            structlog.stdlib.ProcessorFormatter.wrap_for_formatter,
+        ],
         logger_factory=structlog.stdlib.LoggerFactory(),
         wrapper_class=structlog.stdlib.BoundLogger,
     )

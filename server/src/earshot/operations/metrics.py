@@ -10,11 +10,15 @@ HTTP_REQUEST_SECONDS = Histogram(
 )
 OPEN_SOCKETS = Gauge("earshot_open_sockets", "Open WebSocket connections.")
 SENT_FRAMES = Counter("earshot_sent_frames", "Frames sent to phones.", ["type"])
-REFUSALS = Counter("earshot_refusals", "Refused requests, over HTTP and sockets.", ["error"])
 TELEGRAM_REQUEST_SECONDS = Histogram(
     "earshot_telegram_request_seconds", "Duration of Telegram requests.", ["request"]
 )
-AUDIT_EVENTS = Counter("earshot_audit_events", "Audit events.", ["action", "outcome"])
+LOG_EVENTS = Counter("earshot_log_events", "Earshot's own log events.", ["event", "error"])
+
+
+def get_route_name(scope: Scope) -> str:
+    """Return the name of the endpoint. Unlike the path, it holds no user input."""
+    return str(scope["route"].name) if "route" in scope else "unmatched"
 
 
 class MetricsMiddleware:
@@ -45,5 +49,5 @@ class MetricsMiddleware:
         try:
             await self._app(scope, receive, record_status)
         finally:
-            route = scope["route"].name if "route" in scope else "unmatched"
-            HTTP_REQUEST_SECONDS.labels(route, status).observe(time.perf_counter() - start_time)
+            duration = time.perf_counter() - start_time
+            HTTP_REQUEST_SECONDS.labels(get_route_name(scope), status).observe(duration)
