@@ -5,6 +5,7 @@ import type { Outbox } from '@/features/reactions/types'
 import type { SourceStore } from '@/features/sources/types'
 import type { ScriptBuilder } from '@/features/speech/types'
 import type { StatsRecorder } from '@/features/stats/types'
+import type { Profiles } from '@/features/voices/loadProfiles'
 import type { EngineId } from '@/features/voices/types'
 import { SECOND_MS } from '@/utils/duration'
 
@@ -17,6 +18,7 @@ export interface PostRecorderDependencies {
   history: HistoryRecorder
   stats: StatsRecorder
   scriptBuilder: ScriptBuilder
+  profiles: Profiles
 }
 
 export interface Playback {
@@ -33,7 +35,7 @@ export interface PostRecorder {
 }
 
 export function createPostRecorder(dependencies: PostRecorderDependencies): PostRecorder {
-  const { posts, sources, outbox, history, stats, scriptBuilder } = dependencies
+  const { posts, sources, outbox, history, stats, scriptBuilder, profiles } = dependencies
 
   function addHistoryEntry(
     { post, listenedMs, engine }: Playback,
@@ -59,7 +61,8 @@ export function createPostRecorder(dependencies: PostRecorderDependencies): Post
       })
       stats.addHeardPost(post.chatId)
       if (omittedShare > 0) {
-        stats.addTimeSaved(scriptBuilder.estimateDurationSec(post) * omittedShare)
+        const fullDurationSec = scriptBuilder.estimateDurationSec(post) / profiles.getActive().rate
+        stats.addTimeSaved(fullDurationSec * omittedShare)
       }
     },
     recordSkipped(playback) {
