@@ -3,11 +3,14 @@ import { createStore } from 'zustand/vanilla'
 import type { AccountContext } from '@/services/context'
 import type { ReadonlyStore } from '@/utils/store'
 
+import type { CloudFailure } from './cloud/CloudError'
+import type { CloudClient } from './cloud/createCloudClient'
+import { speakCloudSample } from './cloud/speakCloudSample'
 import { buildUtterance } from './device/buildUtterance'
 import { speakUtterance } from './device/speakUtterance'
-import type { Profiles } from './loadProfiles'
-import type { VoiceCatalog } from './loadVoiceCatalog'
+import type { VoiceSettings } from './loadVoiceSettings'
 import type { Sound } from './sound'
+import { selectVoice } from './voice'
 import type { VoiceOptions } from './voiceProfile'
 
 export interface Sample {
@@ -18,7 +21,7 @@ export interface Sample {
   profile?: VoiceOptions
 }
 
-export type SampleFailure = 'audioBusy' | 'deviceFailed'
+export type SampleFailure = CloudFailure | 'audioBusy' | 'playbackFailed'
 export type SampleOutcome = 'finished' | 'stopped' | SampleFailure
 
 /** The player owns the media session, and lends it for the length of a sample. */
@@ -46,7 +49,7 @@ interface ActiveSample {
   resolve(outcome: SampleOutcome): void
 }
 
-type Dependencies = AccountContext & { profiles: Profiles; voiceCatalog: VoiceCatalog }
+type Dependencies = AccountContext & VoiceSettings & { cloudClient: CloudClient }
 
 export function createSampleSpeaker(dependencies: Dependencies): SampleSpeaker {
   const { platform, profiles, voiceCatalog } = dependencies
@@ -64,17 +67,26 @@ export function createSampleSpeaker(dependencies: Dependencies): SampleSpeaker {
     resolve(outcome)
   }
 
-  function startSound({ text, profile = profiles.getActive(), ...sample }: Sample): Sound {
-    const segment = { text, language: sample.language ?? profile.language }
+  function startSound(sample: Sample): Sound {
+    const { text, profile = profiles.getActive(), language = profile.language } = sample
+    const { engine, rate, pitch } = profile
+    const voices = voiceCatalog.state.getState()
     const listener = {
       onStart: () => state.setState({ status: 'speaking' }),
       onWord: () => {},
       onFinish: () => finish('finished'),
+      onError: finish,
     }
-    const utterance = buildUtterance(segment, voiceCatalog.state.getState().device, profile, 1)
+
+    // As with a post, the device speaks a language that the provider lacks.
+    const voice = selectVoice(voices[engine], profile, language)
+    if (engine !== 'device' && voice) {
+      return speakCloudSample(dependencies, engine, { text, voice, rate, pitch }, listener)
+    }
+    const utterance = buildUtterance({ text, language }, voices.device, profile, 1)
     return speakUtterance(platform, utterance, {
       ...listener,
-      onError: () => finish('deviceFailed'),
+      onError: () => finish('playbackFailed'),
     })
   }
 

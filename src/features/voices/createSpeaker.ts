@@ -1,28 +1,34 @@
 import type { Segment } from '@/features/speech/types'
 import type { AccountContext } from '@/services/context'
 
+import type { CloudFailure } from './cloud/CloudError'
+import type { CloudVoice } from './cloud/createCloudVoice'
+import type { VoiceNotices } from './createVoiceNotices'
 import { buildUtterance } from './device/buildUtterance'
 import { speakUtterance } from './device/speakUtterance'
-import type { Profiles } from './loadProfiles'
+import type { VoiceSettings } from './loadVoiceSettings'
 import type { Sound, SoundListener } from './sound'
 import { POST_PAUSE_MS, SENTENCE_PAUSE_MS } from './speechTiming'
 import type { EngineId, Speaker, SpeechListener, SpeechRequest } from './types'
-import type { VoiceCatalog } from './loadVoiceCatalog'
+import { isSameLanguage } from './voice'
 
 interface Speech {
+  /** `startIndex` advances to the current segment. */
   request: SpeechRequest
   listener: SpeechListener
-  segmentIndex: number
   /** The current sentence, or the pause before it. */
   sound: Sound | null
   isAudible: boolean
+  /** Holds for the rest of the post, so that the voice does not change back and forth. */
+  hasFallenBack: boolean
   stopsAfterSentence: boolean
 }
 
-type Dependencies = AccountContext & { profiles: Profiles; voiceCatalog: VoiceCatalog }
+type Dependencies = AccountContext &
+  VoiceSettings & { cloudVoice: CloudVoice; voiceNotices: VoiceNotices }
 
 export function createSpeaker(dependencies: Dependencies): Speaker {
-  const { platform, profiles, voiceCatalog } = dependencies
+  const { platform, profiles, voiceCatalog, cloudVoice, voiceNotices } = dependencies
   const { clock } = platform
   let current: Speech | null = null
   let volume = 1
@@ -35,11 +41,28 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
   function stop(): void {
     current?.sound?.stop()
     current = null
+    cloudVoice.endSpeech()
+  }
+
+  function fallBack(speech: Speech, failure: CloudFailure | 'playbackFailed'): void {
+    const { engine } = profiles.getActive()
+    speech.hasFallenBack = true
+    if (engine === 'device' || failure === 'playbackFailed') return
+    voiceNotices.raise({ type: 'fallback', engine, failure })
+  }
+
+  /** Starts with the profile's engine, unless it is known to be unable to finish the post. */
+  function beginSpeech(speech: Speech, pauseMs: number): void {
+    const failure = cloudVoice.findFailure(speech.request)
+    speech.hasFallenBack = false
+    if (failure) fallBack(speech, failure)
+    scheduleSegment(speech, pauseMs)
   }
 
   /** Starts the current segment after `pauseMs`, and never synchronously. */
   function scheduleSegment(speech: Speech, pauseMs: number): void {
     speech.sound?.stop()
+    cloudVoice.expectSpeech(speech.hasFallenBack ? null : speech.request, pauseMs)
     if (pauseMs > 0) {
       speech.sound = { stop: clock.setTimer(() => startSegment(speech), pauseMs) }
       return
@@ -50,16 +73,17 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
   }
 
   function startSegment(speech: Speech): void {
-    const segment = speech.request.segments[speech.segmentIndex]
+    const { segments, startIndex } = speech.request
+    const segment = segments[startIndex]
     if (!segment) {
-      current = null
+      stop()
       postPauseEndMs = clock.getMonotonicMs() + scalePause(POST_PAUSE_MS)
       speech.listener.onFinish()
     } else if (speech.stopsAfterSentence) {
-      current = null
-      speech.listener.onStopped(speech.segmentIndex)
+      stop()
+      speech.listener.onStopped(startIndex)
     } else {
-      speakOnDevice(speech, segment)
+      speech.sound = speakInCloud(speech) ?? speakOnDevice(speech, segment)
     }
   }
 
@@ -67,36 +91,53 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
   function reportSilence(speech: Speech): boolean {
     if (speech.isAudible) {
       speech.isAudible = false
-      speech.listener.onSegmentEnd(speech.segmentIndex)
+      speech.listener.onSegmentEnd(speech.request.startIndex)
     }
     return current === speech
   }
 
   function followSound(speech: Speech, engine: EngineId): Omit<SoundListener, 'onError'> {
+    const { segments, startIndex } = speech.request
     return {
       onStart() {
         speech.isAudible = true
-        speech.listener.onSegmentStart(speech.segmentIndex, engine)
+        if (engine !== 'device') voiceNotices.reportRecovery()
+        speech.listener.onSegmentStart(startIndex, engine)
       },
-      onWord: (start, end) => speech.listener.onWord(speech.segmentIndex, { start, end }),
+      onWord: (start, end) => speech.listener.onWord(startIndex, { start, end }),
       onFinish() {
         if (!reportSilence(speech)) return
-        speech.segmentIndex++
-        const hasEnded = speech.segmentIndex === speech.request.segments.length
-        if (hasEnded || speech.stopsAfterSentence) startSegment(speech)
+        speech.request = { ...speech.request, startIndex: startIndex + 1 }
+        if (startIndex + 1 === segments.length || speech.stopsAfterSentence) startSegment(speech)
         else scheduleSegment(speech, scalePause(SENTENCE_PAUSE_MS))
       },
     }
   }
 
-  function speakOnDevice(speech: Speech, segment: Segment): void {
+  function speakInCloud(speech: Speech): Sound | null {
+    if (speech.hasFallenBack) return null
+    return cloudVoice.speakSegment(speech.request, volume, {
+      ...followSound(speech, profiles.getActive().engine),
+      onError(failure) {
+        if (!reportSilence(speech)) return
+        fallBack(speech, failure)
+        scheduleSegment(speech, 0)
+      },
+    })
+  }
+
+  function speakOnDevice(speech: Speech, segment: Segment): Sound {
+    const { language } = segment
     const voices = voiceCatalog.state.getState().device
-    const utterance = buildUtterance(segment, voices, profiles.getActive(), volume)
-    speech.sound = speakUtterance(platform, utterance, {
+    // The engine is still asked: it can have a voice that it does not list.
+    if (voices.length > 0 && !voices.some((voice) => isSameLanguage(voice.language, language))) {
+      voiceNotices.raise({ type: 'deviceVoiceMissing', language })
+    }
+    return speakUtterance(platform, buildUtterance(segment, voices, profiles.getActive(), volume), {
       ...followSound(speech, 'device'),
       onError() {
         if (!reportSilence(speech)) return
-        current = null
+        stop()
         speech.listener.onError()
       },
     })
@@ -105,7 +146,7 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
   function restartSentence(): void {
     const speech = current
     speech?.sound?.stop()
-    if (speech && reportSilence(speech)) scheduleSegment(speech, 0)
+    if (speech && reportSilence(speech)) beginSpeech(speech, 0)
   }
 
   dependencies.onClose(profiles.onVoiceChange(restartSentence))
@@ -117,12 +158,12 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
       current = {
         request,
         listener,
-        segmentIndex: request.startIndex,
         sound: null,
         isAudible: false,
+        hasFallenBack: false,
         stopsAfterSentence: false,
       }
-      scheduleSegment(current, postPauseEndMs - clock.getMonotonicMs())
+      beginSpeech(current, Math.max(0, postPauseEndMs - clock.getMonotonicMs()))
       postPauseEndMs = 0
     },
     stop,
@@ -135,6 +176,6 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
       volume = newVolume
       current?.sound?.setVolume?.(volume)
     },
-    prepare() {},
+    prepare: cloudVoice.prepare,
   }
 }

@@ -21,8 +21,16 @@ export type Voice = z.infer<typeof voiceSchema>
 /** The region to prefer when a tag names none. Otherwise it is the language's own code: `fr-FR`. */
 const MAIN_REGIONS: Record<string, string> = { en: 'US', pt: 'BR', zh: 'CN', ar: 'SA', sv: 'SE' }
 
+/** Codes that engines and language detection use for the same spoken language. */
+const LANGUAGE_ALIASES: Record<string, string> = { no: 'nb', tl: 'fil', iw: 'he', in: 'id' }
+
+function getSpokenLanguage(languageTag: string): string {
+  const language = getBaseLanguage(languageTag)
+  return LANGUAGE_ALIASES[language] ?? language
+}
+
 export function isSameLanguage(firstTag: string, secondTag: string): boolean {
-  return getBaseLanguage(firstTag) === getBaseLanguage(secondTag)
+  return getSpokenLanguage(firstTag) === getSpokenLanguage(secondTag)
 }
 
 export function getRegion(languageTag: string): string | undefined {
@@ -31,7 +39,7 @@ export function getRegion(languageTag: string): string | undefined {
 
 function getPreferredRegion(languageTag: string): string {
   const language = getBaseLanguage(languageTag)
-  if (languageTag === 'zh-Hant') return 'TW'
+  if (languageTag.startsWith('zh-Hant')) return 'TW'
   return getRegion(languageTag) ?? MAIN_REGIONS[language] ?? language.toUpperCase()
 }
 
@@ -61,4 +69,9 @@ export function selectVoice(
     if (candidates.some(isPreferred)) candidates = candidates.filter(isPreferred)
   }
   return candidates[0] ?? null
+}
+
+/** Reads a provider's gender, which is in upper or mixed case and can be unspecified. */
+export function parseGender(providerGender: string): Voice['gender'] {
+  return GENDERS.find((gender) => gender === providerGender.toLowerCase()) ?? null
 }

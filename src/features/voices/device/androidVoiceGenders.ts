@@ -1,4 +1,4 @@
-/** Google's engine names a voice `<locale>-x-<code>-local`. These are the codes of known gender. */
+/** Google's engine names a voice `<locale>-x-<code>-local`. Genders as Readium Speech lists them. */
 const GOOGLE_VOICE_CODES: Record<string, { female: string[]; male: string[] }> = {
   'cmn-cn': { female: ['ccc', 'ssa'], male: ['ccd', 'cce'] },
   'cmn-tw': { female: ['ctc'], male: ['ctd', 'cte'] },
@@ -16,7 +16,7 @@ const GOOGLE_VOICE_CODES: Record<string, { female: string[]; male: string[] }> =
   'ko-kr': { female: ['ism', 'kob'], male: ['koc', 'kod'] },
   'pt-br': { female: ['afs', 'pte'], male: ['ptd'] },
   'ru-ru': { female: ['dfc', 'ruc', 'rue'], male: ['rud', 'ruf'] },
-  'vi-vn': { female: ['gft', 'vic', 'vie'], male: ['vid', 'vif'] },
+  'vi-vn': { female: ['vic', 'vid', 'vif'], male: ['gft', 'vie'] },
 }
 
 /** Older Google voices contain `#female_1`; Samsung's end in `SMTf00` or `SMTm00`. */
