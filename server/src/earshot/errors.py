@@ -2,6 +2,14 @@
 
 from enum import StrEnum
 
+import structlog
+
+from earshot.database import DATABASE_ERRORS
+
+DATABASE_RETRY_SECONDS = 5
+
+logger = structlog.get_logger()
+
 
 class ErrorCode(StrEnum):
     """Why the server refused a request."""
@@ -48,3 +56,14 @@ class ApiError(Exception):
         super().__init__(code.value)
         self.code = code
         self.retry_after = retry_after
+
+
+def to_api_error(error: Exception) -> ApiError:
+    """Return the refusal that the phone gets for `error`, and log an unexpected one."""
+    if isinstance(error, ApiError):
+        return error
+    if isinstance(error, DATABASE_ERRORS):
+        logger.warning("database.unavailable", error_type=type(error).__name__)
+        return ApiError(ErrorCode.SERVER_UNAVAILABLE, DATABASE_RETRY_SECONDS)
+    logger.error("request.failed", exc_info=error)
+    return ApiError(ErrorCode.INTERNAL_ERROR)

@@ -83,7 +83,7 @@ class Settings(JobSettings):
 
     hourly_codes_per_address: PositiveInt = 20
     hourly_codes_per_phone: PositiveInt = 5
-    attempts_per_sign_in: PositiveInt = 10
+    sign_in_attempts_per_minute: PositiveInt = 10
     max_pending_sign_ins: PositiveInt = 500
     connections_per_minute: PositiveInt = 60
     frames_per_second: PositiveInt = 30

@@ -108,9 +108,10 @@ AccountRequestFrame = (
     | SponsoredViewFrame
     | SponsoredClickFrame
 )
+AnyClientFrame = AuthFrame | SignoutFrame | PingFrame | AccountRequestFrame
 
 
-class ClientFrame(RootModel[AuthFrame | SignoutFrame | PingFrame | AccountRequestFrame]):
+class ClientFrame(RootModel[AnyClientFrame]):
     """A frame from the phone to /v1/stream."""
 
-    root: AuthFrame | SignoutFrame | PingFrame | AccountRequestFrame = Field(discriminator="type")
+    root: AnyClientFrame = Field(discriminator="type")

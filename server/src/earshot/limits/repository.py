@@ -1,0 +1,56 @@
+from datetime import timedelta
+
+from sqlalchemy import case, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from earshot.limits.models import RateCounter
+
+REMAINING_TIME = RateCounter.expires_at - func.now()
+
+
+class RateCounterRepository:
+    def __init__(self, engine: AsyncEngine) -> None:
+        self._engine = engine
+
+    async def increment(self, key: str, window: timedelta) -> tuple[int, timedelta]:
+        """Count one use. Return the window's count and its remaining time."""
+        is_expired = RateCounter.expires_at <= func.now()
+        window_end = func.now() + window
+        statement = (
+            insert(RateCounter)
+            .values(key=key, count=1, expires_at=window_end)
+            .on_conflict_do_update(
+                index_elements=[RateCounter.key],
+                set_={
+                    "count": case((is_expired, 1), else_=RateCounter.count + 1),
+                    "expires_at": case((is_expired, window_end), else_=RateCounter.expires_at),
+                },
+            )
+            .returning(RateCounter.count, REMAINING_TIME)
+        )
+        async with self._engine.begin() as connection:
+            count, remaining_time = (await connection.execute(statement)).one()
+            return count, remaining_time
+
+    async def extend(self, key: str, duration: timedelta) -> None:
+        """Keep the window open for at least `duration`."""
+        window_end = func.now() + duration
+        statement = (
+            insert(RateCounter)
+            .values(key=key, count=0, expires_at=window_end)
+            .on_conflict_do_update(
+                index_elements=[RateCounter.key],
+                set_={"expires_at": func.greatest(RateCounter.expires_at, window_end)},
+            )
+        )
+        async with self._engine.begin() as connection:
+            await connection.execute(statement)
+
+    async def get_remaining_time(self, key: str) -> timedelta | None:
+        statement = select(REMAINING_TIME).where(
+            RateCounter.key == key, RateCounter.expires_at > func.now()
+        )
+        async with self._engine.begin() as connection:
+            remaining_time: timedelta | None = await connection.scalar(statement)
+            return remaining_time

@@ -1,0 +1,62 @@
+"""A connected Telethon client."""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from typing import Any
+
+from telethon import TelegramClient, events, types
+from telethon.tl.tlobject import TLObject, TLRequest
+
+from earshot.errors import ErrorCode
+from earshot.operations.metrics import TELEGRAM_REQUEST_SECONDS
+from earshot.telegram.errors import TELETHON_ERRORS, TelegramError, translate_error
+
+
+class TelegramConnection:
+    """Every method has a timeout, and raises TelegramError in place of Telethon's exceptions."""
+
+    def __init__(self, client: TelegramClient, timeout_seconds: float) -> None:
+        self._client = client
+        self._timeout_seconds = timeout_seconds
+
+    @property
+    def is_connected(self) -> bool:
+        return bool(self._client.is_connected())
+
+    async def connect(self) -> None:
+        await _await_reply(self._client.connect(), self._timeout_seconds)
+
+    async def invoke(self, request: TLRequest) -> Any:
+        with TELEGRAM_REQUEST_SECONDS.labels(type(request).__name__).time():
+            return await _await_reply(self._client(request), self._timeout_seconds)
+
+    async def download_photo(self, location: types.InputPeerPhotoFileLocation) -> bytes:
+        download = self._client.download_file(location)  # type: ignore[arg-type]
+        content: bytes = await _await_reply(download, self._timeout_seconds)
+        return content
+
+    async def raise_on_disconnect(self) -> None:
+        """Wait until Telethon stops reconnecting."""
+        await _await_reply(self._client.disconnected, timeout_seconds=None)
+        raise TelegramError(ErrorCode.TELEGRAM_UNAVAILABLE)
+
+    def add_update_handler(self, handle: Callable[[TLObject], Awaitable[None]]) -> None:
+        self._client.add_event_handler(handle, events.Raw())
+
+    def export_session(self) -> str:
+        """Return the data centre and the auth key, which give full access to the account."""
+        return str(self._client.session.save())
+
+
+async def _await_reply(reply: Awaitable[Any], timeout_seconds: float | None) -> Any:
+    try:
+        async with asyncio.timeout(timeout_seconds):
+            return await reply
+    except TELETHON_ERRORS as error:
+        raise translate_error(error) from None
+    except asyncio.CancelledError:
+        # A disconnection cancels the futures of pending requests, but not the tasks that wait.
+        task = asyncio.current_task()
+        if task is None or task.cancelling():
+            raise
+        raise TelegramError(ErrorCode.TELEGRAM_UNAVAILABLE) from None
