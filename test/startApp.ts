@@ -1,0 +1,55 @@
+import { createServices } from '@/services/createServices'
+
+import { createFixtureServer } from '../dev/fixtureServer/createFixtureServer'
+import { loginCode } from '../dev/fixtures/accounts.json'
+import { createTestPlatform } from './createTestPlatform'
+import { createVirtualClock } from './fakes/virtualClock'
+
+export type TestApp = Awaited<ReturnType<typeof startApp>>
+
+/** The real services, signed out, on fakes and the fixture server. */
+export async function startApp() {
+  const clock = createVirtualClock()
+  const server = createFixtureServer(clock)
+  const platform = createTestPlatform({ clock, network: server.network })
+  const services = await createServices(platform)
+
+  function getAccount() {
+    const account = services.account.state.getState().services
+    if (!account) throw new Error('No account is signed in')
+    return account
+  }
+
+  return {
+    clock,
+    server,
+    platform,
+    services,
+    getAccount,
+    /** `accountName` is that of an account in dev/fixtures/accounts.json. */
+    async signIn(accountName = 'default') {
+      const { phone, password } = server.getAccount(accountName).fixture
+      await services.auth.requestCode(phone)
+      await services.auth.submitCode(loginCode)
+      if (password) await services.auth.submitPassword(password)
+      await clock.advanceUntil(() => services.account.state.getState().services !== null)
+      return getAccount()
+    },
+    /** Selects the chats in this order, and waits for their posts. */
+    async selectSources(titles: string[]) {
+      const { sources, sync } = getAccount()
+      await clock.waitFor(sources.refresh())
+      const listing = sources.listing.getState().sources
+      sources.save(titles.map((title) => listing.find((source) => source.title === title)!))
+      await clock.advanceUntil(() => !sync.state.getState().isFetching)
+    },
+  }
+}
+
+/** The real services, signed in, with the posts of the chats fetched. */
+export async function startAppWithSources(titles = ['World Briefing', 'Tech Daily']) {
+  const app = await startApp()
+  const account = await app.signIn()
+  await app.selectSources(titles)
+  return { ...app, account }
+}
