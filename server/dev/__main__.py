@@ -13,7 +13,7 @@ from dev.environment import (
     prepare_database,
 )
 from earshot.app import create_app
-from earshot.cli import load_settings
+from earshot.operations.environment import load_settings
 from earshot.operations.http_server import run_http_server
 from earshot.settings import Settings
 from earshot.telegram.client import build_client

@@ -12,10 +12,11 @@ from psycopg.conninfo import conninfo_to_dict
 from earshot.database import CONNECT_TIMEOUT_SECONDS
 from earshot.migrations import upgrade_database
 
+DEFAULT_DATABASE_URL = "postgresql://localhost/earshot"
 STATE_DIRECTORY = Path(__file__).parents[1] / ".dev"
 
 _DEFAULTS = {
-    "DATABASE_URL": "postgresql://localhost/earshot",
+    "DATABASE_URL": DEFAULT_DATABASE_URL,
     "AVATAR_DIRECTORY": str(STATE_DIRECTORY / "avatars"),
     "SMTP_HOST": "127.0.0.1",
     "SMTP_SECURITY": "none",

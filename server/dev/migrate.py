@@ -1,7 +1,7 @@
 """Creates and migrates the development database: `python -m dev.migrate`."""
 
 from dev.environment import apply_job_defaults, prepare_database
-from earshot.cli import load_settings
+from earshot.operations.environment import load_settings
 from earshot.settings import DatabaseSettings
 
 if __name__ == "__main__":

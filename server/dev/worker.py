@@ -9,8 +9,8 @@ from aiosmtpd.smtp import SMTP, Envelope, Session
 
 from dev.environment import apply_job_defaults, prepare_database
 from dev.ports import find_free_port
-from earshot.cli import load_settings
 from earshot.jobs.worker import run_worker
+from earshot.operations.environment import load_settings
 from earshot.settings import JobSettings
 
 

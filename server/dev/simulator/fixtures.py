@@ -123,7 +123,7 @@ class AccountsFile(Schema):
 _ACCOUNTS_FILE = AccountsFile.model_validate_json(
     (FIXTURE_DIRECTORY / "accounts.json").read_bytes()
 )
-_CHATS = TypeAdapter(list[ChatFixture]).validate_json(
+CHAT_FIXTURES = TypeAdapter(list[ChatFixture]).validate_json(
     (FIXTURE_DIRECTORY / "chats.json").read_bytes()
 )
 
@@ -141,7 +141,7 @@ def build_account(fixture: AccountFixture, phone: str, user_id: int) -> Account:
         sign_in_error=fixture.sign_in_error,
         has_community=fixture.has_community,
     )
-    for chat in _CHATS:
+    for chat in CHAT_FIXTURES:
         if chat.chat_id in fixture.chat_ids:
             _add_fixture_chat(account, chat)
     if fixture.generated:

@@ -43,6 +43,18 @@ class SrpChallenge:
             (multiplier * self._verifier + pow(_GENERATOR, self._secret, _PRIME)) % _PRIME
         )
 
+    def build_parameters(self, hint: str | None) -> types.account.Password:
+        return types.account.Password(
+            new_algo=ALGORITHM,
+            new_secure_algo=types.SecurePasswordKdfAlgoUnknown(),
+            secure_random=b"",
+            has_password=True,
+            current_algo=ALGORITHM,
+            srp_B=self.public_value,
+            srp_id=self.srp_id,
+            hint=hint,
+        )
+
     def verify_proof(self, proof: types.InputCheckPasswordSRP) -> bool:
         scrambler = int.from_bytes(sha256(proof.A, self.public_value))
         base = int.from_bytes(proof.A) * pow(self._verifier, scrambler, _PRIME)

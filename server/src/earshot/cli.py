@@ -3,35 +3,18 @@
 import argparse
 import sys
 from functools import partial
-from typing import TypeVar
 
 from prometheus_client import start_http_server
-from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
 from earshot import __version__
 from earshot.app import create_app
 from earshot.jobs.worker import run_worker
 from earshot.migrations import upgrade_database
+from earshot.operations.environment import load_settings
 from earshot.operations.http_server import run_http_server
 from earshot.settings import DatabaseSettings, JobSettings, Settings
 from earshot.telegram.client import build_client
-
-SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
-
-
-def load_settings(settings_type: type[SettingsT]) -> SettingsT:
-    """Read the environment, or exit with one line for each missing or invalid variable."""
-    try:
-        return settings_type()
-    except ValidationError as error:
-        lines = [
-            f"  {str(problem['loc'][0]).upper()}: {problem['msg']}"
-            if problem["loc"]
-            else f"  {problem['msg']}"
-            for problem in error.errors()
-        ]
-        sys.exit("\n".join(["earshot: set or correct these environment variables:", *lines]))
 
 
 def migrate_database(_arguments: argparse.Namespace) -> None:

@@ -12,7 +12,7 @@ from dev.simulator.content import HOME_DC_ID
 from dev.simulator.errors import SimulatedRpcError
 from dev.simulator.fixtures import LOGIN_CODE
 from dev.simulator.session import Connection, Session
-from dev.simulator.srp import ALGORITHM, SrpChallenge
+from dev.simulator.srp import SrpChallenge
 
 # Sessions store an address for their data centre. The simulated sender never dials it.
 DC_ADDRESS = "127.0.0.1"
@@ -91,16 +91,7 @@ def _get_account_awaiting_password(session: Session) -> Account:
 def get_password(connection: Connection, _request: Any) -> types.account.Password:
     account = _get_account_awaiting_password(connection.session)
     challenge = connection.session.srp_challenge = SrpChallenge(account.password or "")
-    return types.account.Password(
-        new_algo=ALGORITHM,
-        new_secure_algo=types.SecurePasswordKdfAlgoUnknown(),
-        secure_random=b"",
-        has_password=True,
-        current_algo=ALGORITHM,
-        srp_B=challenge.public_value,
-        srp_id=challenge.srp_id,
-        hint=account.password_hint,
-    )
+    return challenge.build_parameters(account.password_hint)
 
 
 def check_password(connection: Connection, request: Any) -> types.auth.Authorization:
