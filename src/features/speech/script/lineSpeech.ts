@@ -12,7 +12,7 @@ const UNDERSCORES = /_+/g
 const BULLET = /^(?:[•‣⁃·] ?|[*>] )/g
 const WORD_CHARACTER = /[\p{L}\p{N}\uE000-\uE002]/u
 
-function expandPlaceholders(sentence: MappedText, language: string): MappedText {
+export function expandPlaceholders(sentence: MappedText, language: string): MappedText {
   const { words } = getSpokenWords(language)
   const expansions: Record<string, string> = {
     [PLACEHOLDERS.link]: words.link,

@@ -1,0 +1,143 @@
+import { useNavigation } from '@react-navigation/native'
+import { FlashList } from '@shopify/flash-list'
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import Funnel from 'lucide-react-native/icons/funnel'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
+import { useMemo, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { useStore } from 'zustand'
+
+import type { Post } from '@/api/generated'
+import {
+  Banner,
+  Card,
+  CardItem,
+  IconButton,
+  LIST_CONTENT_STYLE,
+  MenuSheet,
+  Row,
+  Screen,
+} from '@/components'
+import { listPlayOrder } from '@/features/playback/playOrder'
+import { getPostPreview } from '@/features/speech/script/postPreview'
+import { useFormatter } from '@/i18n/useFormatter'
+import { useAccountServices } from '@/services/ServicesContext'
+import { SPACING } from '@/theme'
+
+import { ChatHeader } from './upNext/ChatHeader'
+import { EmptyQueue } from './upNext/EmptyQueue'
+import { listQueueItems, type QueueItem } from './upNext/listItems'
+import { QueuedPostRow } from './upNext/QueuedPostRow'
+import { useQueueActions } from './upNext/useQueueActions'
+import { useQueueSummary } from './upNext/useQueueSummary'
+
+export function UpNextScreen(): ReactElement {
+  const { t, i18n } = useTranslation()
+  const navigation = useNavigation()
+  const { formatNumber } = useFormatter()
+  const { connection, player, posts, sources, sync } = useAccountServices()
+  const { listPostActions } = useQueueActions()
+  const selected = useStore(sources.state, (state) => state.selected)
+  const queues = useStore(posts.state, (state) => state.queues)
+  const excludedCount = useStore(posts.state, (state) => state.excludedCount)
+  const anchor = useStore(player.state, (state) => state.anchor)
+  const waitingCounts = useStore(sync.state, (state) => state.waitingCounts)
+  const isOffline = useStore(connection.state, (state) => state.status === 'offline')
+  const [expandedChatIds, setExpandedChatIds] = useState<readonly number[]>([])
+  const [menuPost, setMenuPost] = useState<Post | null>(null)
+
+  const playOrder = useMemo(
+    () => listPlayOrder({ selected, queues, anchor }),
+    [anchor, queues, selected]
+  )
+  const items = useMemo(
+    () => listQueueItems(playOrder, expandedChatIds, waitingCounts),
+    [expandedChatIds, playOrder, waitingCounts]
+  )
+  const queuedPosts = useMemo(() => playOrder.flatMap((chatQueue) => chatQueue.posts), [playOrder])
+  const summary = useQueueSummary(queuedPosts)
+  const isEmpty = items.length === 0
+
+  function openExcludedPosts(): void {
+    navigation.navigate('ExcludedPosts')
+  }
+
+  function renderItem({ item }: { item: QueueItem }): ReactElement {
+    if (item.type === 'chat') {
+      return <ChatHeader chatQueue={item.chatQueue} waitingCount={item.waitingCount} />
+    }
+    if (item.type === 'post') {
+      const { post, isFirst, isLast } = item
+      return (
+        <QueuedPostRow post={post} isFirst={isFirst} isLast={isLast} onOpenMenu={setMenuPost} />
+      )
+    }
+    return (
+      <CardItem isFirst={false} isLast>
+        <Row
+          title={t('upNext.showMore', { count: item.hiddenCount })}
+          icon={ChevronDown}
+          onPress={() => setExpandedChatIds([...expandedChatIds, item.chatId])}
+        />
+      </CardItem>
+    )
+  }
+
+  const offlineBanner = isOffline && (
+    <Banner tone="warning" icon={WifiOff} message={t('upNext.offline')} />
+  )
+  const excludedPostsCard = excludedCount > 0 && (
+    <Card style={styles.excludedPosts}>
+      <Row
+        title={t('upNext.excluded.title')}
+        icon={Funnel}
+        value={formatNumber(excludedCount)}
+        hasChevron
+        onPress={openExcludedPosts}
+      />
+    </Card>
+  )
+
+  return (
+    <Screen
+      title={t('upNext.title')}
+      subtitle={isEmpty ? undefined : summary.text}
+      onBack={navigation.goBack}
+      action={
+        <IconButton label={t('upNext.excluded.open')} icon={Funnel} onPress={openExcludedPosts} />
+      }
+      isScrollable={isEmpty}
+    >
+      {isEmpty ? (
+        <>
+          {offlineBanner}
+          <EmptyQueue />
+          {excludedPostsCard}
+        </>
+      ) : (
+        <FlashList
+          data={items}
+          keyExtractor={(item) => item.key}
+          getItemType={(item) => item.type}
+          renderItem={renderItem}
+          contentContainerStyle={LIST_CONTENT_STYLE}
+          // Posts that return to the top, as after an undo, must come into view.
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={offlineBanner || null}
+          ListFooterComponent={excludedPostsCard || null}
+        />
+      )}
+      <MenuSheet
+        isVisible={menuPost !== null}
+        title={menuPost ? getPostPreview(menuPost, i18n.language) : ''}
+        items={menuPost ? listPostActions(menuPost) : []}
+        onClose={() => setMenuPost(null)}
+      />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  excludedPosts: { marginTop: SPACING.lg },
+})
