@@ -32,6 +32,7 @@ export function buildCachedMessage(overrides: Partial<CachedMessage> = {}): Cach
     originalKey: null,
     reactionSent: false,
     reactionPending: false,
+    isTimeSavedRecorded: false,
     ...overrides,
   }
 }

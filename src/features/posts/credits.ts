@@ -30,7 +30,7 @@ export function allocateCredits(
   const credits = new Map(demands.map(({ chatId }) => [chatId, 0]))
   const share = getShare(demands.length, cacheLimit)
   const backlogs = demands.filter(({ waitingCount }) => waitingCount > 0)
-  let remainingCount = Math.max(0, freeCount)
+  let remainingCount = freeCount
 
   function raiseCredit(chatId: number, targetCredit: number): void {
     const credit = credits.get(chatId) ?? 0

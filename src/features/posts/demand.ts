@@ -1,9 +1,9 @@
 import type { Source } from '@/features/sources/types'
 
-import type { SourceDemand } from './credits'
+import type { CacheSpace, SourceDemand } from './credits'
 import type { SyncContext } from './syncContext'
 
-type DemandContext = Pick<SyncContext, 'sources' | 'posts' | 'cursors'>
+type DemandContext = Pick<SyncContext, 'appSettings' | 'sources' | 'posts' | 'cursors'>
 
 /** The sources to fetch, in play order. */
 export function listWatchedSources({ sources }: DemandContext): Source[] {
@@ -25,4 +25,9 @@ export function getDemand({ posts, cursors }: DemandContext, source: Source): So
 
 export function listDemands(context: DemandContext): SourceDemand[] {
   return listWatchedSources(context).map((source) => getDemand(context, source))
+}
+
+export function getCacheSpace({ appSettings, posts }: DemandContext): CacheSpace {
+  const { cacheLimit } = appSettings.getState()
+  return { cacheLimit, freeCount: Math.max(0, cacheLimit - posts.state.getState().queuedCount) }
 }

@@ -1,20 +1,23 @@
-import { shallow } from 'zustand/vanilla/shallow'
 import { createStore } from 'zustand/vanilla'
+import { shallow } from 'zustand/vanilla/shallow'
 
-import { ApiError } from '@/api/ApiError'
+import { ApiError, getErrorCode, type ApiErrorCode } from '@/api/ApiError'
 import { createConnectedTask } from '@/api/connectedTask'
-import type { PostNewFrame, SourceStatus } from '@/api/generated'
+import type { SourceStatus } from '@/api/generated'
 import { getSourceRef } from '@/features/sources/types'
+import type { CancelTimer } from '@/platform/clock'
+import { SECOND_MS } from '@/utils/duration'
 import type { ReadonlyStore } from '@/utils/store'
 
-import { allocateCredits, shouldRefill, type CacheSpace } from './credits'
-import { listDemands, listWatchedSources } from './demand'
+import { allocateCredits, shouldRefill } from './credits'
+import { getCacheSpace, listDemands, listWatchedSources } from './demand'
 import type { EditTracker } from './editTracker'
-import { isExpired } from './expiry'
+import { storePage, type PostPage } from './pages'
 import type { SyncContext } from './syncContext'
 import type { SyncState } from './types'
 
-type PostPage = Omit<PostNewFrame, 'type'>
+/** How long a post that the server has announced, and has credit for, may fail to arrive. */
+export const PUSH_TIMEOUT_MS = 30 * SECOND_MS
 
 /** Pages the selected sources' posts into the cache as it has room for them. */
 export interface Fetcher {
@@ -29,19 +32,21 @@ export function createFetcher(
   context: SyncContext & { edits: EditTracker; isBackgroundFetch(): boolean }
 ): Fetcher {
   const { appSettings, connection, cursors, edits, platform, posts, sources } = context
-  const state = createStore<SyncState>(() => ({ isFetching: false, waitingCounts: new Map() }))
+  const state = createStore<SyncState>(() => ({
+    isFetching: false,
+    errorCode: null,
+    waitingCounts: new Map(),
+  }))
   const task = createConnectedTask(context, synchronize)
   /** The sources that the server watches, with the number of posts that it may still send. */
   let credits = new Map<number, number>()
+  let cancelPushTimeout: CancelTimer | null = null
+  let errorCode: ApiErrorCode | null = null
   let isStarted = false
+  let isRunning = false
   let needsStatuses = true
   let needsFetch = false
-  let isRunning = false
-
-  function getSpace(): CacheSpace {
-    const { cacheLimit } = appSettings.getState()
-    return { cacheLimit, freeCount: cacheLimit - posts.state.getState().queuedCount }
-  }
+  let hasRejectedPage = false
 
   function isCreditExhausted(chatId: number): boolean {
     return (credits.get(chatId) ?? 0) <= 0
@@ -49,11 +54,19 @@ export function createFetcher(
 
   function isFetchDue(): boolean {
     const demands = listDemands(context)
+    const isSelectionChanged =
+      demands.length !== credits.size || demands.some(({ chatId }) => !credits.has(chatId))
     return (
       needsFetch ||
-      demands.length !== credits.size ||
-      demands.some(({ chatId }) => !credits.has(chatId)) ||
-      shouldRefill(demands, getSpace(), isCreditExhausted)
+      hasRejectedPage ||
+      isSelectionChanged ||
+      shouldRefill(demands, getCacheSpace(context), isCreditExhausted)
+    )
+  }
+
+  function isPushExpected(): boolean {
+    return listDemands(context).some(
+      ({ chatId, waitingCount }) => waitingCount > 0 && !isCreditExhausted(chatId)
     )
   }
 
@@ -65,11 +78,23 @@ export function createFetcher(
     }))
     credits = new Map(watched.map(({ chatId, limit }) => [chatId, limit]))
     needsFetch = false
-    try {
-      applyStatuses((await connection.request({ type: 'posts.fetch', sources: watched })).statuses)
-    } catch (error) {
-      needsFetch = true
-      throw error
+    hasRejectedPage = false
+    applyStatuses((await connection.request({ type: 'posts.fetch', sources: watched })).statuses)
+    // Failing the run makes the next request wait for the backoff delay.
+    if (hasRejectedPage) throw new ApiError('invalidResponse')
+  }
+
+  async function fetchWhileDue(): Promise<void> {
+    await sources.ensureAccessHashes()
+    if (needsStatuses) {
+      // Statuses come first, so that posts read in Telegram meanwhile never enter the queue.
+      await sendFetch(new Map())
+      needsStatuses = false
+      // A background fetch ends before any push, so it needs credit only for waiting posts.
+      needsFetch ||= !context.isBackgroundFetch()
+    }
+    while (isFetchDue()) {
+      await sendFetch(allocateCredits(listDemands(context), getCacheSpace(context)))
     }
   }
 
@@ -78,55 +103,24 @@ export function createFetcher(
     isRunning = true
     publishState()
     try {
-      await sources.ensureAccessHashes()
-      if (needsStatuses) {
-        // Statuses come first, so that posts read in Telegram meanwhile never enter the queue.
-        await sendFetch(new Map())
-        needsStatuses = false
-        needsFetch = !context.isBackgroundFetch()
-      }
-      if (isFetchDue()) await sendFetch(allocateCredits(listDemands(context), getSpace()))
-      // A page was lost or held back although there was credit for it: retry with backoff.
-      needsFetch ||= hasMissingPage() && !isFetchDue()
-      if (needsFetch && hasMissingPage()) throw new ApiError('invalidResponse')
-      if (isFetchDue()) task.trigger()
+      await fetchWhileDue()
+      errorCode = null
+    } catch (error) {
+      needsFetch = true
+      if (connection.state.getState().status === 'connected') errorCode = getErrorCode(error)
+      throw error
     } finally {
       isRunning = false
+      updatePushTimeout()
       publishState()
     }
   }
 
-  function hasMissingPage(): boolean {
-    return listDemands(context).some(
-      ({ chatId, waitingCount }) => waitingCount > 0 && !isCreditExhausted(chatId)
-    )
-  }
-
   function applyPage(page: PostPage): void {
-    const { chatId } = page
-    const credit = credits.get(chatId)
-    if (credit === undefined || !sources.get(chatId)?.selected) return
-    credits.set(chatId, page.hasMore ? 0 : credit - page.posts.length)
-
-    const { cursor, topMessageId } = cursors.get(chatId)
-    if (page.cursor > cursor || page.hasMore) {
-      const minTopMessageId = page.cursor + (page.hasMore ? 1 : 0)
-      cursors.update(chatId, { topMessageId: Math.max(topMessageId, minTopMessageId) })
-    }
-    if (page.cursor <= cursor) return
-
-    const nowMs = platform.clock.getTimeMs()
-    const newPosts = page.posts.filter((post) => post.messageId > cursor && !isExpired(post, nowMs))
-    const { cacheLimit, freeCount } = getSpace()
-    if (page.afterCursor > cursor || newPosts.length > Math.max(0, freeCount)) {
-      credits.set(chatId, 0)
-      return
-    }
-    posts.batch(() => {
-      cursors.update(chatId, { cursor: page.cursor })
-      posts.add(newPosts)
-      posts.evict(cacheLimit)
-    })
+    const credit = credits.get(page.chatId)
+    if (credit === undefined || !sources.get(page.chatId)?.selected) return
+    credits.set(page.chatId, credit - page.posts.length)
+    if (!storePage(context, page)) hasRejectedPage = true
   }
 
   function applyStatuses(statuses: readonly SourceStatus[]): void {
@@ -137,22 +131,39 @@ export function createFetcher(
     edits.applyStatuses(statuses)
   }
 
-  function publishState(): void {
-    const demands = listDemands(context)
-    const waitingCounts = new Map(
-      demands.flatMap(({ chatId, waitingCount }) =>
-        waitingCount > 0 ? [[chatId, waitingCount] as const] : []
-      )
-    )
-    const isConnecting = connection.state.getState().status === 'connecting'
-    const isFetching = demands.length > 0 && (isRunning || isConnecting)
-    const previous = state.getState()
-    if (!shallow(waitingCounts, previous.waitingCounts)) state.setState({ waitingCounts })
-    if (isFetching !== previous.isFetching) state.setState({ isFetching })
+  function updatePushTimeout(): void {
+    if (!isPushExpected()) {
+      cancelPushTimeout?.()
+      cancelPushTimeout = null
+      return
+    }
+    cancelPushTimeout ??= platform.clock.setTimer(() => {
+      cancelPushTimeout = null
+      refetch()
+    }, PUSH_TIMEOUT_MS)
   }
 
-  function update(): void {
-    if (!isRunning && isFetchDue()) task.trigger()
+  function publishState(): void {
+    const demands = listDemands(context)
+    const backlogs = demands.filter(({ waitingCount }) => waitingCount > 0)
+    const counts = new Map(backlogs.map(({ chatId, waitingCount }) => [chatId, waitingCount]))
+    const { status } = connection.state.getState()
+    const isStarting =
+      needsStatuses && !errorCode && (status === 'connecting' || status === 'connected')
+    const previous = state.getState()
+    const next: SyncState = {
+      isFetching: demands.length > 0 && (isRunning || isStarting),
+      errorCode,
+      waitingCounts: shallow(counts, previous.waitingCounts) ? previous.waitingCounts : counts,
+    }
+    if (!shallow(next, previous)) state.setState(next)
+  }
+
+  /** A run checks for itself what is due when each reply arrives. */
+  function handleChange(): void {
+    if (isRunning) return
+    if (isFetchDue()) task.trigger()
+    updatePushTimeout()
     publishState()
   }
 
@@ -166,20 +177,20 @@ export function createFetcher(
     isStarted = true
     connection.pushes.subscribe((frame) => {
       if (frame.type === 'post.batch' || frame.type === 'post.new') applyPage(frame)
-      else if (frame.type === 'source.status') applyStatuses([frame.status])
-      else return
-      if (!isRunning) update()
+      if (frame.type === 'source.status') applyStatuses([frame.status])
+      handleChange()
     })
     connection.state.subscribe(({ status }) => {
       if (status !== 'connected') {
         credits = new Map()
+        errorCode = null
         needsStatuses = true
       }
       publishState()
     })
-    sources.state.subscribe(update)
-    posts.state.subscribe(update)
-    context.onClose(appSettings.subscribe(update))
+    sources.state.subscribe(handleChange)
+    posts.state.subscribe(handleChange)
+    context.onClose(appSettings.subscribe(handleChange))
     refetch()
   }
 

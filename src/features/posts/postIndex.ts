@@ -88,12 +88,21 @@ export function createPostIndex(storedPosts: readonly CachedMessage[]): PostInde
   }
 
   function listEvictableKeys(cacheLimit: number): string[] {
+    const excessCount = Math.max(0, posts.size - cacheLimit)
     const keys: string[] = []
+    const lastResortKeys: string[] = []
     for (const key of finishedKeys) {
-      if (posts.size - keys.length <= cacheLimit) break
-      keys.push(key)
+      if (keys.length === excessCount) break
+      if (hasQueuedOriginal(key)) lastResortKeys.push(key)
+      else keys.push(key)
     }
-    return keys
+    return [...keys, ...lastResortKeys].slice(0, excessCount)
+  }
+
+  /** Such a duplicate returns to the queue if its original leaves the queue unplayed. */
+  function hasQueuedOriginal(key: string): boolean {
+    const originalKey = excludedKeys.has(key) ? posts.get(key)?.originalKey : null
+    return Boolean(originalKey && posts.has(originalKey) && !finishedKeys.has(originalKey))
   }
 
   // The finishing order is not stored, so the order of sending stands in for it after a restart.

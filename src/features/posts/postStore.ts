@@ -106,5 +106,6 @@ function toQueuedPost(post: Post): CachedMessage {
     originalKey: null,
     reactionSent: false,
     reactionPending: false,
+    isTimeSavedRecorded: false,
   }
 }

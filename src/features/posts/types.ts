@@ -1,5 +1,6 @@
 import { z } from 'zod'
 
+import type { ApiErrorCode } from '@/api/ApiError'
 import type { Post } from '@/api/generated'
 import { zPost } from '@/api/generated/zod.gen'
 import type { Subscribable } from '@/utils/emitter'
@@ -13,6 +14,8 @@ export const cachedMessageSchema = zPost.extend({
   originalKey: z.string().nullable(),
   reactionSent: z.boolean(),
   reactionPending: z.boolean(),
+  /** Whether the statistics already count the time that excluding this post saved. */
+  isTimeSavedRecorded: z.boolean(),
 })
 
 export type CachedMessage = z.infer<typeof cachedMessageSchema>
@@ -70,6 +73,8 @@ export interface PostSync {
 export interface SyncState {
   /** True while posts may be about to arrive, so that an empty queue is not yet "caught up". */
   isFetching: boolean
+  /** Why the latest fetch on this connection failed. The fetch is retried automatically. */
+  errorCode: ApiErrorCode | null
   /** An estimate of each source's posts that are not cached yet. A source with none is absent. */
   waitingCounts: ReadonlyMap<number, number>
 }

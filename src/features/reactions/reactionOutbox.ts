@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla'
 
 import { ApiError, getErrorCode, getRetryDelayMs } from '@/api/ApiError'
 import { createConnectedTask } from '@/api/connectedTask'
+import type { Post } from '@/api/generated'
 import type { SyncContext } from '@/features/posts/syncContext'
 import { getPostKey } from '@/features/posts/types'
 import { sleep } from '@/platform/clock'
@@ -46,6 +47,14 @@ export async function loadReactionOutbox(context: SyncContext): Promise<Reaction
 
   function isReactionEnabled(chatId: number): boolean {
     return sources.get(chatId)?.autoReact ?? modeSettings.getState().autoReact
+  }
+
+  function isReactionDue(post: Post): boolean {
+    const postKey = getPostKey(post)
+    const cachedPost = posts.get(postKey)
+    const hasThumbsUp =
+      post.hasOwnThumbsUp || cachedPost?.hasOwnThumbsUp || cachedPost?.reactionSent
+    return !hasThumbsUp && !reactions.has(postKey) && isReactionEnabled(post.chatId)
   }
 
   function startPause(durationMs: number): void {
@@ -115,19 +124,16 @@ export async function loadReactionOutbox(context: SyncContext): Promise<Reaction
   return {
     state,
     settlements,
+    isReactionDue,
     waitUntilIdle: task.waitUntilIdle,
     start() {
       isStarted = true
       task.trigger()
     },
     enqueueReaction(post) {
+      if (!isReactionDue(post)) return false
       const { chatId, messageId } = post
       const postKey = getPostKey(post)
-      const cachedPost = posts.get(postKey)
-      const hasThumbsUp =
-        post.hasOwnThumbsUp || cachedPost?.hasOwnThumbsUp || cachedPost?.reactionSent
-      if (hasThumbsUp || reactions.has(postKey) || !isReactionEnabled(chatId)) return false
-
       const reaction = { chatId, messageId, sequence: ++lastSequence }
       reactions.set(postKey, reaction)
       storage.set(KEY_PREFIX + postKey, reaction)

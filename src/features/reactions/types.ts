@@ -10,6 +10,8 @@ export interface ReactionSettlement {
 /** Reactions and read markers that await the server's acknowledgement. */
 export interface Outbox {
   settlements: Subscribable<ReactionSettlement>
+  /** Whether hearing `post` to its end would queue a thumbs-up. */
+  isReactionDue(post: Post): boolean
   /** Queues a thumbs-up for a heard post if the settings call for one. Returns whether it did. */
   enqueueReaction(post: Post): boolean
 }
