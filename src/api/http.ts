@@ -17,12 +17,13 @@ export interface JsonRequest {
   path: string
   /** Makes the request a POST. */
   body?: object
+  sessionToken?: string
 }
 
 /** Resolves to the response, parsed with `schema`. Rejects only with an `ApiError`. */
 export async function requestJson<Value>(
   { clock, network }: HttpPlatform,
-  { serverUrl, path, body }: JsonRequest,
+  { serverUrl, path, body, sessionToken }: JsonRequest,
   schema: ZodType<Value>
 ): Promise<Value> {
   const response = await network.http
@@ -30,6 +31,7 @@ export async function requestJson<Value>(
       method: body ? 'POST' : 'GET',
       url: serverUrl + path,
       data: body,
+      headers: sessionToken ? { Authorization: `Bearer ${sessionToken}` } : undefined,
       timeout: HTTP_TIMEOUT_MS,
       validateStatus: null,
     })

@@ -10,6 +10,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   SignIn: undefined
+  AccountError: undefined
   Tabs: NavigatorScreenParams<TabParamList> | undefined
   Voices: undefined
   /** Without `profileId`, creates a profile. */

@@ -1,0 +1,102 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
+import { useReducedMotion } from 'react-native-reanimated'
+import { useStore } from 'zustand'
+
+import { AccountErrorScreen } from '@/screens/AccountErrorScreen'
+import { ExcludedPostsScreen } from '@/screens/ExcludedPostsScreen'
+import { FeedbackScreen } from '@/screens/FeedbackScreen'
+import { LicensesScreen } from '@/screens/LicensesScreen'
+import { PrivacyScreen } from '@/screens/PrivacyScreen'
+import { ReadingRulesScreen } from '@/screens/ReadingRulesScreen'
+import { SignInScreen } from '@/screens/SignInScreen'
+import { UpNextScreen } from '@/screens/UpNextScreen'
+import { AccountServicesContext, useServices } from '@/services/ServicesContext'
+import { useTheme } from '@/theme'
+
+import { StackScreenLayout } from './ScreenLayouts'
+import { TabNavigator } from './TabNavigator'
+import type { RootStackParamList } from './types'
+
+const Stack = createNativeStackNavigator<RootStackParamList>()
+
+export function RootNavigator(): ReactElement {
+  const { services, loadError } = useStore(useServices().account.state)
+  const animation = useReducedMotion() ? 'none' : 'default'
+
+  // The key unmounts an account's screens in the render that withdraws its services.
+  return (
+    <AccountServicesContext key={services?.session.id} value={services}>
+      <Container isSignedIn={services !== null}>
+        <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+          {services ? (
+            <>
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Group
+                screenLayout={({ children }) => (
+                  <StackScreenLayout hasMiniPlayer>{children}</StackScreenLayout>
+                )}
+              >
+                <Stack.Screen name="UpNext" component={UpNextScreen} />
+                <Stack.Screen name="ExcludedPosts" component={ExcludedPostsScreen} />
+                <Stack.Screen name="ReadingRules" component={ReadingRulesScreen} />
+                <Stack.Screen name="Privacy" component={PrivacyScreen} />
+                <Stack.Screen name="Licenses" component={LicensesScreen} />
+                <Stack.Screen name="Feedback" component={FeedbackScreen} />
+              </Stack.Group>
+            </>
+          ) : (
+            <Stack.Group
+              screenLayout={({ children }) => <StackScreenLayout>{children}</StackScreenLayout>}
+            >
+              {loadError ? (
+                <Stack.Screen name="AccountError" component={AccountErrorScreen} />
+              ) : (
+                <Stack.Screen name="SignIn" component={SignInScreen} />
+              )}
+            </Stack.Group>
+          )}
+        </Stack.Navigator>
+      </Container>
+    </AccountServicesContext>
+  )
+}
+
+type ContainerProps = { isSignedIn: boolean; children: ReactNode }
+
+function Container({ isSignedIn, children }: ContainerProps): ReactElement {
+  const { notifier, system } = useServices().platform
+  const { colors, isDark } = useTheme()
+  const navigationRef = useNavigationContainerRef<RootStackParamList>()
+  const [isReady, setIsReady] = useState(false)
+
+  useEffect(() => {
+    if (!isReady || !isSignedIn) return
+    return notifier.onPress(() =>
+      navigationRef.navigate('Tabs', { screen: 'Player' }, { pop: true })
+    )
+  }, [isReady, isSignedIn, navigationRef, notifier])
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      documentTitle={{ enabled: false }}
+      theme={{
+        ...DefaultTheme,
+        dark: isDark,
+        colors: { ...DefaultTheme.colors, background: colors.background },
+      }}
+      onReady={() => {
+        setIsReady(true)
+        system.hideSplashScreen()
+      }}
+    >
+      {children}
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,29 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import type { ReactElement } from 'react'
+
+import { HistoryScreen } from '@/screens/HistoryScreen'
+import { SettingsScreen } from '@/screens/SettingsScreen'
+import { StatsScreen } from '@/screens/StatsScreen'
+import { useAccountServices } from '@/services/ServicesContext'
+
+import { TabScreenLayout } from './ScreenLayouts'
+import { TabBar } from './TabBar'
+import type { TabParamList } from './types'
+
+const Tab = createBottomTabNavigator<TabParamList>()
+
+export function TabNavigator(): ReactElement {
+  const { sources } = useAccountServices()
+  return (
+    <Tab.Navigator
+      initialRouteName={sources.state.getState().hasSaved ? 'Player' : 'Sources'}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScreenLayout>{children}</TabScreenLayout>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Stats" component={StatsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  )
+}
