@@ -2,6 +2,10 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
     ['module-resolver', { cwd: 'babelrc', alias: { '@': './src' } }],
+    [
+      'transform-inline-environment-variables',
+      { include: ['EARSHOT_SERVER_URL', 'EARSHOT_SENTRY_DSN'] },
+    ],
     // FormatJS and zod ship syntax that the React Native preset does not transform.
     '@babel/plugin-transform-class-static-block',
     '@babel/plugin-transform-export-namespace-from',

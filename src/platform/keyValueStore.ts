@@ -1,3 +1,7 @@
+/**
+ * Android 11 and earlier limit a transaction to 999 keys. There, a larger call is applied in
+ * order, 999 keys at a time.
+ */
 export interface KeyValueStore {
   getAllKeys(): Promise<string[]>
   getMany(keys: string[]): Promise<Record<string, string | null>>

@@ -1,0 +1,32 @@
+import { format } from 'date-fns/format'
+import type { ReactElement } from 'react'
+import { uses24HourClock } from 'react-native-localize'
+import DateTimePickerModal from 'react-native-modal-datetime-picker'
+
+import type { TimePickerProps } from '../timePicker'
+
+/** A day with no daylight-saving change, on which every time of day exists. */
+const REFERENCE_DAY = '2001-01-15'
+
+export function NativeTimePicker(props: TimePickerProps): ReactElement {
+  return (
+    <DateTimePickerModal
+      mode="time"
+      isVisible={props.isVisible}
+      date={new Date(`${REFERENCE_DAY}T${props.time}:00`)}
+      accessibilityLabel={props.title}
+      onConfirm={(date) => props.onConfirm(format(date, 'HH:mm'))}
+      onCancel={props.onCancel}
+      // Android
+      is24Hour={uses24HourClock()}
+      positiveButton={{ label: props.confirmLabel }}
+      negativeButton={{ label: props.cancelLabel }}
+      // iOS
+      locale={props.locale}
+      confirmTextIOS={props.confirmLabel}
+      cancelTextIOS={props.cancelLabel}
+      isDarkModeEnabled={props.isDark}
+      themeVariant={props.isDark ? 'dark' : 'light'}
+    />
+  )
+}

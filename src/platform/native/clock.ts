@@ -1,0 +1,31 @@
+import { Platform } from 'react-native'
+import BackgroundTimer from 'react-native-background-timer'
+
+import type { Clock } from '../clock'
+
+export function createClock(): Clock {
+  return {
+    getTimeMs: () => Date.now(),
+    getMonotonicMs: () => performance.now(),
+    setTimer(callback, delayMs) {
+      if (Platform.OS === 'android') {
+        const timerId = BackgroundTimer.setTimeout(callback, delayMs)
+        return () => BackgroundTimer.clearTimeout(timerId)
+      }
+      // On iOS the library would open a background task for each timer. JavaScript timers fire
+      // there for as long as the app runs.
+      const timerId = setTimeout(callback, delayMs)
+      return () => clearTimeout(timerId)
+    },
+  }
+}
+
+/**
+ * Keeps Android's CPU running with the screen off; timers do not advance while it sleeps.
+ * Only playback needs this, because the system holds its own lock during a background fetch.
+ */
+export function setWakeLockHeld(isHeld: boolean): void {
+  if (Platform.OS !== 'android') return
+  if (isHeld) BackgroundTimer.start()
+  else BackgroundTimer.stop()
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react'
+import { useStore } from 'zustand'
+
+import { App } from '@/App'
+import type { Platform } from '@/platform/platform'
+
+import type { Startup } from './createStartup'
+import { StartupFailure } from './StartupFailure'
+
+type RootProps = {
+  platform: Platform
+  startup: Startup
+}
+
+/** Renders nothing, under the splash screen, until the services have loaded or failed to. */
+export function Root({ platform, startup }: RootProps): ReactElement | null {
+  const { services, hasFailed } = useStore(startup.state)
+  if (services) return <App services={services} />
+  if (!hasFailed) return null
+  return <StartupFailure platform={platform} onRetry={() => void startup.loadServices()} />
+}
