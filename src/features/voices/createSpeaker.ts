@@ -41,7 +41,7 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
   function stop(): void {
     current?.sound?.stop()
     current = null
-    cloudVoice.endSpeech()
+    cloudVoice.expectSpeech(null, 0)
   }
 
   function fallBack(speech: Speech, failure: CloudFailure | 'playbackFailed'): void {

@@ -31,9 +31,8 @@ interface Position {
 export interface CloudVoice {
   /** Returns the reason why some part of `request` cannot be loaded at present, if there is one. */
   findFailure(request: SpeechRequest): CloudFailure | null
-  /** Announces the speech that starts after `delayMs`; null while the device voice speaks. */
+  /** Announces the speech that starts after `delayMs`, or null if it needs no cloud audio. */
   expectSpeech(request: SpeechRequest | null, delayMs: number): void
-  endSpeech(): void
   /** Speaks the segment at `startIndex`. Returns null if the provider lacks its language. */
   speakSegment(
     request: SpeechRequest,
@@ -47,13 +46,12 @@ export function createCloudVoice(
   context: AccountContext & VoiceSettings & { cloudClient: CloudClient; cache: AudioCache }
 ): CloudVoice {
   const { profiles, voiceCatalog } = context
-  const { clock, system } = context.platform
+  const { clock } = context.platform
   const health = createCloudHealth(context)
   const scheduler = createChunkScheduler({ ...context, health })
   let plans = new WeakMap<readonly Segment[], Phrase[]>()
   let upcoming: UpcomingSpeech = { play: null, next: null, nextChat: null }
-  /** Null unless a post is being spoken. */
-  let position: Position | null = null
+  let position: Position = { phrases: [], startMs: 0 }
   let isUpdatePending = false
   let isClosed = false
 
@@ -94,13 +92,9 @@ export function createCloudVoice(
 
   function updateDemands(): void {
     isUpdatePending = false
-    // A background fetch changes the queue with nobody listening, which must cost nothing.
-    if (isClosed || !(position || system.appState.getState().isForeground)) {
-      scheduler.setDemands([])
-      return
-    }
+    if (isClosed) return
     health.probeIfDue()
-    scheduler.setDemands([...(position ? listDemands(position, 0) : []), ...listOpeningDemands()])
+    scheduler.setDemands([...listDemands(position, 0), ...listOpeningDemands()])
   }
 
   /** Deferred, because the player stops, speaks and prepares in one synchronous run. */
@@ -120,7 +114,6 @@ export function createCloudVoice(
   }
 
   context.onClose(profiles.onVoiceChange(discardPlans))
-  context.onClose(system.appState.subscribe(requestUpdate))
   context.onClose(() => (isClosed = true))
 
   return {
@@ -129,10 +122,6 @@ export function createCloudVoice(
         .map(({ chunk }) => scheduler.findFailure(chunk))
         .find((failure) => failure !== null) ?? null,
     expectSpeech: (request, delayMs) => setPosition(listPhrases(request), delayMs),
-    endSpeech() {
-      position = null
-      requestUpdate()
-    },
     speakSegment(request, volume, listener) {
       const remaining = listPhrases(request)
       const phrases = remaining.filter(({ segmentIndex }) => segmentIndex === request.startIndex)
