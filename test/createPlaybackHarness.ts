@@ -64,6 +64,7 @@ function createServerFakes() {
     avatars: { getUri: ({ chatId }: Source) => Promise.resolve(`file:///avatars/${-chatId}`) },
     outbox: {
       settlements: createEmitter<ReactionSettlement>(),
+      isReactionDue: () => true,
       enqueueReaction: ({ messageId }: Post) => reactionIds.push(messageId) > 0,
     },
   }

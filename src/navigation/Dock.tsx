@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 
 import { Banner } from '@/components'
+import { MiniPlayer } from '@/screens/player/MiniPlayer'
 import { useServices } from '@/services/ServicesContext'
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme'
 
@@ -24,7 +25,7 @@ export function Dock({ hasMiniPlayer }: DockProps): ReactElement {
         {hasWriteFailure && isFocused && (
           <Banner tone="danger" message={t('common.storageFailed')} style={styles.banner} />
         )}
-        {hasMiniPlayer && null}
+        {hasMiniPlayer && <MiniPlayer />}
       </View>
     </View>
   )

@@ -12,10 +12,14 @@ import { AccountErrorScreen } from '@/screens/AccountErrorScreen'
 import { ExcludedPostsScreen } from '@/screens/ExcludedPostsScreen'
 import { FeedbackScreen } from '@/screens/FeedbackScreen'
 import { LicensesScreen } from '@/screens/LicensesScreen'
+import { ModesScreen } from '@/screens/ModesScreen'
 import { PrivacyScreen } from '@/screens/PrivacyScreen'
+import { ProviderKeyScreen } from '@/screens/ProviderKeyScreen'
 import { ReadingRulesScreen } from '@/screens/ReadingRulesScreen'
 import { SignInScreen } from '@/screens/SignInScreen'
 import { UpNextScreen } from '@/screens/UpNextScreen'
+import { VoiceEditorScreen } from '@/screens/VoiceEditorScreen'
+import { VoicesScreen } from '@/screens/VoicesScreen'
 import { AccountServicesContext, useServices } from '@/services/ServicesContext'
 import { useTheme } from '@/theme'
 
@@ -45,6 +49,10 @@ export function RootNavigator(): ReactElement {
                 <Stack.Screen name="UpNext" component={UpNextScreen} />
                 <Stack.Screen name="ExcludedPosts" component={ExcludedPostsScreen} />
                 <Stack.Screen name="ReadingRules" component={ReadingRulesScreen} />
+                <Stack.Screen name="Voices" component={VoicesScreen} />
+                <Stack.Screen name="VoiceEditor" component={VoiceEditorScreen} />
+                <Stack.Screen name="ProviderKey" component={ProviderKeyScreen} />
+                <Stack.Screen name="Modes" component={ModesScreen} />
                 <Stack.Screen name="Privacy" component={PrivacyScreen} />
                 <Stack.Screen name="Licenses" component={LicensesScreen} />
                 <Stack.Screen name="Feedback" component={FeedbackScreen} />

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import type { ReactElement } from 'react'
 
 import { HistoryScreen } from '@/screens/HistoryScreen'
+import { PlayerScreen } from '@/screens/PlayerScreen'
 import { SettingsScreen } from '@/screens/SettingsScreen'
 import { StatsScreen } from '@/screens/StatsScreen'
 import { useAccountServices } from '@/services/ServicesContext'
@@ -21,6 +22,7 @@ export function TabNavigator(): ReactElement {
       screenLayout={({ children }) => <TabScreenLayout>{children}</TabScreenLayout>}
       tabBar={(props) => <TabBar {...props} />}
     >
+      <Tab.Screen name="Player" component={PlayerScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />
       <Tab.Screen name="Stats" component={StatsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />

@@ -5,6 +5,7 @@ import type { NowPlaying } from '@/platform/mediaSession'
 import type { AccountContext } from '@/services/context'
 import type { ReadonlyStore } from '@/utils/store'
 
+import { getChatTitle } from './chatTitle'
 import { isSpeechActive, type PlayerState } from './types'
 
 export type AudioSessionDependencies = AccountContext & {
@@ -53,7 +54,7 @@ export function createAudioSession(
       const subtitle = status === 'waiting' ? i18n.t('player.waitingShort') : ''
       return { title: i18n.t('player.caughtUp'), subtitle, artworkUri: null, isPlaying }
     }
-    const title = sources.get(post.chatId)?.title ?? post.sender
+    const title = getChatTitle(sources, post)
     const subtitle = post.sender === title ? '' : post.sender
     return { title, subtitle, artworkUri: getArtworkUri(post.chatId), isPlaying }
   }

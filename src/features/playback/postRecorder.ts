@@ -9,6 +9,7 @@ import type { Profiles } from '@/features/voices/loadProfiles'
 import type { EngineId } from '@/features/voices/types'
 import { SECOND_MS } from '@/utils/duration'
 
+import { getChatTitle } from './chatTitle'
 import { isQueued } from './playOrder'
 
 export interface PostRecorderDependencies {
@@ -41,7 +42,7 @@ export function createPostRecorder(dependencies: PostRecorderDependencies): Post
     { post, listenedMs, engine }: Playback,
     outcome: Pick<FinishedPost, 'status' | 'isReactionPending'>
   ): void {
-    const chatTitle = sources.get(post.chatId)?.title ?? post.sender
+    const chatTitle = getChatTitle(sources, post)
     const durationSec = Math.round(listenedMs / SECOND_MS)
     history.addEntry({ post, chatTitle, durationSec, engine, ...outcome })
   }

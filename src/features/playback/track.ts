@@ -1,6 +1,8 @@
 import type { Post } from '@/api/generated'
 import type { Segment, SpeechScript } from '@/features/speech/types'
 
+import type { PlaylistState } from './types'
+
 /** A post with its script and the progress of its playback. */
 export interface Track extends SpeechScript {
   post: Post
@@ -56,4 +58,9 @@ export function getTextShareBefore(segments: readonly Segment[], segmentIndex: n
 
 function sumTextLengths(segments: readonly Segment[]): number {
   return segments.reduce((length, segment) => length + segment.text.length, 0)
+}
+
+/** Returns how much of what will be spoken of the loaded post has been, from 0 to 1. */
+export function getPostProgress(state: PlaylistState): number {
+  return getTextShareBefore(state.segments.slice(0, state.spokenSegmentCount), state.segmentIndex)
 }

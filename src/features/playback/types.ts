@@ -78,3 +78,8 @@ export interface Player {
 export function isSpeechActive(status: PlayerStatus): boolean {
   return status === 'preparing' || status === 'playing'
 }
+
+/** Whether Headlines leaves part of the loaded post unspoken. */
+export function isHeadline({ segments, spokenSegmentCount }: PlaylistState): boolean {
+  return spokenSegmentCount < segments.length
+}

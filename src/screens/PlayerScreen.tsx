@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native'
+import RadioTower from 'lucide-react-native/icons/radio-tower'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
+
+import { EmptyState, Screen } from '@/components'
+import { useAccountServices } from '@/services/ServicesContext'
+import { ChatTheme } from '@/theme'
+
+import { CaughtUp } from './player/CaughtUp'
+import { LoadedPost } from './player/LoadedPost'
+import { PlayerFrame } from './player/PlayerFrame'
+import { PlayerSkeleton } from './player/PlayerSkeleton'
+import { QueueButton } from './player/QueueButton'
+import { TintBackdrop } from './player/TintBackdrop'
+import { usePlayerState } from './player/usePlayerState'
+
+export function PlayerScreen(): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { sources, sync } = useAccountServices()
+  const post = usePlayerState((state) => state.post)
+  const isIdle = usePlayerState(({ status }) => status === 'idle')
+  const hasSources = useStore(sources.state, ({ selected }) => selected.length > 0)
+  const isFetching = useStore(sync.state, (state) => state.isFetching)
+  const [lastChatId, setLastChatId] = useState(post?.chatId ?? null)
+  if (post && post.chatId !== lastChatId) setLastChatId(post.chatId)
+  const title = t('common.tabs.Player')
+
+  if (!post && isIdle && !hasSources) {
+    return (
+      <Screen title={title}>
+        <EmptyState
+          icon={RadioTower}
+          title={t('player.noSources.title')}
+          message={t('player.noSources.message')}
+          action={{
+            label: t('player.noSources.action'),
+            variant: 'primary',
+            onPress: () => navigation.navigate('Tabs', { screen: 'Sources' }),
+          }}
+        />
+      </Screen>
+    )
+  }
+
+  // The controls keep their position in the tree, so that focus survives the end of the queue.
+  const isLoading = !post && isIdle && isFetching
+  const isCaughtUp = !post && !isLoading
+  return (
+    <ChatTheme chatId={post?.chatId ?? null}>
+      <Screen
+        isScrollable={false}
+        title={isCaughtUp ? title : undefined}
+        action={<QueueButton />}
+        backdrop={<TintBackdrop isTinted={post !== null} />}
+      >
+        <PlayerFrame post={post}>
+          {post && <LoadedPost post={post} />}
+          {isLoading && <PlayerSkeleton />}
+          {isCaughtUp && <CaughtUp lastChatId={lastChatId} />}
+        </PlayerFrame>
+      </Screen>
+    </ChatTheme>
+  )
+}

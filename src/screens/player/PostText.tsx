@@ -1,0 +1,131 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import Eye from 'lucide-react-native/icons/eye'
+import LocateFixed from 'lucide-react-native/icons/locate-fixed'
+import TextAlignStart from 'lucide-react-native/icons/text-align-start'
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+
+import type { Post } from '@/api/generated'
+import { Chip, VerticalGradient } from '@/components'
+import { isSamePost } from '@/features/playback/position'
+import { isHeadline } from '@/features/playback/types'
+import { useAccountServices } from '@/services/ServicesContext'
+import { FLOATING_SHADOW, SPACING, useTheme } from '@/theme'
+
+import { PostAttachments } from './PostAttachments'
+import { PostParagraph } from './PostParagraph'
+import { SponsoredSlot } from './SponsoredSlot'
+import { buildTextBlocks, maskSpoilers, type TextBlock } from './textBlocks'
+import { usePlayerState } from './usePlayerState'
+import { useSpeechFollowing } from './useSpeechFollowing'
+
+const FADE_HEIGHT = 36
+/** Lets the end of the text scroll clear of the floating button. */
+const END_PADDING = 64
+const FIXED_CONTENT_POSITION = { disabled: true }
+
+type PostTextProps = { post: Post }
+
+/** Give it the post's key, so that the next post starts at the top and follows the speech. */
+export function PostText({ post }: PostTextProps): ReactElement {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  const { player, posts } = useAccountServices()
+  const segments = usePlayerState((state) => state.segments)
+  const isHeadlineOnly = usePlayerState(isHeadline)
+  const isLastOfChat = useStore(posts.state, ({ queues }) =>
+    isSamePost(queues.get(post.chatId)?.at(-1) ?? null, post)
+  )
+  const [showsSpoilers, setShowsSpoilers] = useState(false)
+  const text = showsSpoilers ? post.text : maskSpoilers(post)
+  const blocks = useMemo(() => buildTextBlocks(post.text, segments), [post.text, segments])
+  const viewportRef = useRef<View>(null)
+  const listRef = useRef<FlashListRef<TextBlock>>(null)
+  const { isFollowing, resume, listProps } = useSpeechFollowing(listRef, blocks)
+
+  const playFromSegment = useCallback(
+    (segmentIndex: number) => {
+      resume()
+      player.playFromSegment(segmentIndex)
+    },
+    [player, resume]
+  )
+
+  const footer = (
+    <View style={styles.footer}>
+      {text !== post.text && (
+        <Chip
+          label={t('player.showSpoilers')}
+          icon={Eye}
+          onPress={() => setShowsSpoilers(true)}
+          style={styles.spoilerButton}
+        />
+      )}
+      {isLastOfChat && <SponsoredSlot chatId={post.chatId} viewportRef={viewportRef} />}
+    </View>
+  )
+
+  return (
+    <View ref={viewportRef} collapsable={false} style={styles.viewport}>
+      <FlashList
+        {...listProps}
+        ref={listRef}
+        testID="post-text"
+        tabIndex={0}
+        data={blocks}
+        keyExtractor={(block) => String(block.start)}
+        renderItem={({ item }) => (
+          <PostParagraph text={text} block={item} onSelectSegment={playFromSegment} />
+        )}
+        ListHeaderComponent={<PostAttachments post={post} />}
+        ListFooterComponent={footer}
+        maintainVisibleContentPosition={FIXED_CONTENT_POSITION}
+        showsVerticalScrollIndicator={false}
+      />
+      <VerticalGradient
+        topColor={colors.background}
+        topOpacity={0}
+        bottomColor={colors.background}
+        style={styles.fade}
+      />
+      <View style={styles.overlay}>
+        {!isFollowing && (
+          <Chip
+            label={t('player.follow')}
+            icon={LocateFixed}
+            onPress={resume}
+            style={styles.floatingButton}
+          />
+        )}
+        {isHeadlineOnly && (
+          <Chip
+            label={t('player.playFullPost')}
+            icon={TextAlignStart}
+            onPress={player.playFullPost}
+            style={styles.floatingButton}
+          />
+        )}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1 },
+  footer: { gap: SPACING.md, paddingBottom: END_PADDING, paddingHorizontal: SPACING.xl },
+  spoilerButton: { alignSelf: 'flex-start' },
+  fade: { bottom: 0, height: FADE_HEIGHT, left: 0, position: 'absolute', right: 0 },
+  overlay: {
+    bottom: SPACING.xs,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    justifyContent: 'center',
+    left: SPACING.lg,
+    pointerEvents: 'box-none',
+    position: 'absolute',
+    right: SPACING.lg,
+  },
+  floatingButton: { boxShadow: FLOATING_SHADOW, flexShrink: 1 },
+})

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native'
+import ListMusic from 'lucide-react-native/icons/list-music'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
+
+import { Chip } from '@/components'
+import { useFormatter } from '@/i18n/useFormatter'
+import { useAccountServices } from '@/services/ServicesContext'
+
+export function QueueButton(): ReactElement {
+  const { t } = useTranslation()
+  const { formatNumber } = useFormatter()
+  const navigation = useNavigation()
+  const count = useStore(useAccountServices().posts.state, (state) => state.queuedCount)
+
+  return (
+    <Chip
+      label={formatNumber(count)}
+      spokenLabel={t('player.queue', { count })}
+      icon={ListMusic}
+      onPress={() => navigation.navigate('UpNext')}
+    />
+  )
+}
