@@ -33,6 +33,8 @@ class StoredMessage:
     sender: str | None = None
     fields: dict[str, Any] = field(default_factory=dict)
     own_reactions: list[str] = field(default_factory=list)
+    # What messages.getRichMessage returns when the `rich_message` field is only a part.
+    whole_rich_message: types.RichMessage | None = None
 
 
 def get_sender_id(sender: str) -> int:

@@ -104,12 +104,12 @@ async def test_polling_sends_nothing_for_unchanged_sources(polling_socket, accou
     assert polling_socket.frames == []
 
 
-async def test_polling_reports_posts_that_have_no_room(polling_socket, channel):
-    await polling_socket.watch(channel, limit=0)
+async def test_post_that_has_no_room_is_announced_by_a_status(socket, channel):
+    await socket.watch(channel, limit=0)
 
     message = channel.publish("No room")
 
-    status = (await polling_socket.receive("source.status"))["status"]
+    status = (await socket.receive("source.status"))["status"]
     assert (status["topMessageId"], status["unread"]) == (message.id, 1)
 
 

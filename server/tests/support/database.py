@@ -16,7 +16,7 @@ def execute_sql(database_url, statement, parameters=None):
     """Run one statement, and return its rows."""
     with psycopg.connect(database_url, autocommit=True) as connection:
         cursor = connection.execute(statement, parameters)
-        return cursor.fetchall() if cursor.description else []
+        return cursor.fetchall() if cursor.description is not None else []
 
 
 def get_database_url(name):

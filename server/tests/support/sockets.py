@@ -30,17 +30,17 @@ class PhoneSocket:
         return await self.receive_reply(await self.send(frame_type, **fields))
 
     async def receive_reply(self, request_id):
-        reply = await self._take_frame(
+        reply = await self.receive_matching(
             lambda frame: frame.get("id") == request_id and frame["type"] not in INTERIM_TYPES
         )
         return {name: value for name, value in reply.items() if name != "id"}
 
     async def receive(self, frame_type):
-        return await self._take_frame(lambda frame: frame["type"] == frame_type)
+        return await self.receive_matching(lambda frame: frame["type"] == frame_type)
 
     async def receive_close_reason(self):
         """Return the error that precedes the server's close."""
-        frame = await self._take_frame(lambda frame: frame.get("id", 0) is None)
+        frame = await self.receive_matching(lambda frame: frame.get("id", 0) is None)
         await self.wait_until_closed()
         return frame["error"]
 
@@ -67,7 +67,7 @@ class PhoneSocket:
         assert reply["type"] == "posts.fetched", reply
         return [post for batch in reply["batches"] for post in batch["posts"]]
 
-    async def _take_frame(self, is_match):
+    async def receive_matching(self, is_match):
         async with asyncio.timeout(TIMEOUT_SECONDS):
             for index in itertools.count():
                 if index == len(self.frames):
@@ -85,3 +85,15 @@ def build_refusal(error, **fields):
 
 def get_texts(posts):
     return [post["text"] for post in posts]
+
+
+def get_entity_texts(post):
+    """Return each entity's type and text, sliced in UTF-16 code units as JavaScript does."""
+    encoded = post["text"].encode("utf-16-le")
+    return [
+        (
+            entity["type"],
+            encoded[2 * entity["offset"] :][: 2 * entity["length"]].decode("utf-16-le"),
+        )
+        for entity in post["entities"]
+    ]

@@ -6,6 +6,7 @@ from typing import Any
 from telethon.tl import functions, types
 
 from dev.simulator.chat import Chat, StoredMessage, build_senders
+from dev.simulator.errors import SimulatedRpcError
 from dev.simulator.handlers.peers import build_entities, resolve_chat
 from dev.simulator.session import Connection
 
@@ -83,6 +84,16 @@ def get_group_messages(connection: Connection, request: Any) -> types.messages.M
     )
 
 
+def get_rich_message(connection: Connection, request: Any) -> Any:
+    chat = resolve_chat(connection, request.peer)
+    message = chat.get_message(request.id)
+    if message is None or message.whole_rich_message is None:
+        raise SimulatedRpcError("MESSAGE_ID_INVALID")
+    page = _build_page(connection, chat, [message])
+    page.messages[0].rich_message = message.whole_rich_message
+    return page
+
+
 def _advance_read_marker(chat: Chat, max_id: int) -> None:
     """A `max_id` of 0 means no upper bound."""
     chat.read_inbox_max_id = max(chat.read_inbox_max_id, max_id or chat.last_message_id)
@@ -103,6 +114,7 @@ HANDLERS = {
     functions.messages.GetHistoryRequest: get_history,
     functions.channels.GetMessagesRequest: get_channel_messages,
     functions.messages.GetMessagesRequest: get_group_messages,
+    functions.messages.GetRichMessageRequest: get_rich_message,
     functions.channels.ReadHistoryRequest: read_channel_history,
     functions.messages.ReadHistoryRequest: read_group_history,
 }

@@ -27,11 +27,11 @@ def record_update(sources: Mapping[int, WatchedSource], update: Any) -> bool:
         return False
     match update:
         case types.UpdateNewMessage() | types.UpdateNewChannelMessage():
-            source.record_message(update.message.id)
+            _record_new_message(source, update.message.id)
             action = getattr(update.message, "action", None)
             source.is_status_stale |= isinstance(action, types.MessageActionChatMigrateTo)
         case types.UpdateShortChatMessage():
-            source.record_message(update.id)
+            _record_new_message(source, update.id)
         case types.UpdateEditMessage() | types.UpdateEditChannelMessage():
             _record_edit(source, update.message)
         case types.UpdateDeleteChannelMessages():
@@ -65,6 +65,13 @@ def _get_peer(update: Any) -> Any:
         case types.UpdateReadHistoryInbox() if update.top_msg_id is None:
             return update.peer
     return None
+
+
+def _record_new_message(source: WatchedSource, message_id: int) -> None:
+    # Without credit, a status announces the first waiting message, and polls count the rest.
+    if source.credit <= 0 and source.top_message_id <= source.position.cursor:
+        source.is_status_stale = True
+    source.record_message(message_id)
 
 
 def _record_edit(source: WatchedSource, message: Any) -> None:
