@@ -24,8 +24,9 @@ export function storePage(context: SyncContext, page: PostPage): boolean {
   if (page.afterCursor > cursor || newPosts.length > freeCount) return false
 
   posts.batch(() => {
-    cursors.update(chatId, { cursor: page.cursor })
+    // Older Android versions divide a very large write, so the cursor must follow its posts.
     posts.add(newPosts)
+    cursors.update(chatId, { cursor: page.cursor })
     posts.evict(cacheLimit)
   })
   return true
