@@ -3,10 +3,10 @@ from pathlib import Path
 
 import pytest
 
+from dev.databases import create_temporary_database
 from earshot import __version__
 from earshot.limits.sizes import MAX_BODY_BYTES
 from earshot.openapi import build_openapi_document
-from tests.support.database import get_database_url
 
 OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
 PHONE_URL = "/v1/sign-in/phone"
@@ -69,8 +69,9 @@ async def test_wait_is_also_in_the_retry_after_header(server, simulator):
     assert response.headers["Retry-After"] == str(response.json()["retryAfter"])
 
 
-async def test_unreachable_database_is_a_temporary_refusal(start_server, account):
-    server = await start_server(database_url=get_database_url("earshot_test_missing"))
+async def test_lost_database_is_a_temporary_refusal(start_server, account):
+    with create_temporary_database() as dropped_database_url:
+        server = await start_server(database_url=dropped_database_url)
 
     response = await server.http.post(PHONE_URL, json={"phone": account.phone})
 
