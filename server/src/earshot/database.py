@@ -9,6 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
 CONNECT_TIMEOUT_SECONDS = 5
+SILENCE_TIMEOUT_SECONDS = 10
+POOL_SIZE = 10
 # The exceptions that mean an outage or an exhausted pool, as opposed to a wrong statement.
 DATABASE_ERRORS = (
     exc.OperationalError,
@@ -35,7 +37,16 @@ def create_database_engine(database_url: str) -> AsyncEngine:
     return create_async_engine(
         database_url,
         hide_parameters=True,
+        pool_size=POOL_SIZE,
+        # An overflow connection is closed after one use, which a burst would pay for repeatedly.
+        max_overflow=0,
         pool_pre_ping=True,
         pool_timeout=CONNECT_TIMEOUT_SECONDS,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            # Without these, a statement waits for many minutes on a host that has vanished.
+            "keepalives_idle": SILENCE_TIMEOUT_SECONDS,
+            "keepalives_interval": 1,
+            "tcp_user_timeout": 2 * SILENCE_TIMEOUT_SECONDS * 1000,
+        },
     )

@@ -2,7 +2,7 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import timedelta
 from uuid import UUID
 
@@ -15,6 +15,7 @@ from earshot.auth.schemas import Account
 from earshot.auth.tokens import SessionClaims, TokenCodec
 from earshot.avatars.cache import AvatarCache
 from earshot.errors import ApiError, ErrorCode
+from earshot.limits.admission import AdmissionQueue
 from earshot.limits.limiter import MINUTE_SECONDS, RateLimiter
 from earshot.settings import Settings
 from earshot.telegram.connection import TelegramConnection
@@ -43,6 +44,7 @@ class SessionService:
     rate_limiter: RateLimiter
     connector: TelegramConnector
     avatars: AvatarCache
+    admission: AdmissionQueue = field(default_factory=AdmissionQueue)
 
     async def authenticate(self, token: str) -> SessionClaims:
         claims = self.tokens.decode(token, SessionClaims)
@@ -56,8 +58,9 @@ class SessionService:
 
     @asynccontextmanager
     async def open_session(self, token: str) -> AsyncIterator[Session]:
-        claims = await self.authenticate(token)
-        await self._count_connection(claims)
+        async with self.admission.admit():
+            claims = await self.authenticate(token)
+            await self._count_connection(claims)
         lifetime = timedelta(days=self.settings.session_lifetime_days)
         try:
             async with self.connector.connect(
@@ -71,6 +74,7 @@ class SessionService:
                     functions.users.GetUsersRequest([types.InputUserSelf()])
                 )
                 renewed = claims.model_copy(update={"telegram_session": telegram.export_session()})
+                logger.info("session.opened", device_id=str(claims.device_id))
                 yield Session(
                     device_id=claims.device_id,
                     telegram=telegram,

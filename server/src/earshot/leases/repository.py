@@ -4,7 +4,19 @@ from typing import Any, cast
 from uuid import UUID
 
 from psycopg import AsyncConnection
-from sqlalchemy import ARRAY, BigInteger, ColumnElement, any_, delete, func, literal, select, update
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    ColumnElement,
+    Interval,
+    any_,
+    bindparam,
+    delete,
+    func,
+    literal,
+    select,
+    update,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine
 
@@ -13,33 +25,37 @@ from earshot.leases.models import LeaseRecord
 
 REVOCATION_CHANNEL = "lease_revocations"
 
+# Built once: building it costs as much CPU as running it, and every connection runs it.
+_ACQUIRED_VALUES: dict[str, Any] = {
+    "holder_id": bindparam("holder", type_=BigInteger),
+    "expires_at": func.now() + bindparam("duration", type_=Interval),
+    "revocation_reason": None,
+}
+_ACQUIRE = (
+    insert(LeaseRecord)
+    .values(device_id=bindparam("device"), **_ACQUIRED_VALUES)
+    .on_conflict_do_update(
+        index_elements=[LeaseRecord.device_id],
+        set_=_ACQUIRED_VALUES,
+        where=LeaseRecord.expires_at <= func.now(),
+    )
+    .returning(LeaseRecord.holder_id)
+)
+
 
 class LeaseRepository:
     def __init__(self, engine: AsyncEngine) -> None:
-        self._engine = engine
+        # A process that froze inside a transaction would keep its leases' rows locked.
+        self._engine = engine.execution_options(isolation_level="AUTOCOMMIT")
 
     async def try_acquire(self, device_id: UUID, holder_id: int, duration: timedelta) -> bool:
-        values = {
-            "holder_id": holder_id,
-            "expires_at": func.now() + duration,
-            "revocation_reason": None,
-        }
-        statement = (
-            insert(LeaseRecord)
-            .values(device_id=device_id, **values)
-            .on_conflict_do_update(
-                index_elements=[LeaseRecord.device_id],
-                set_=values,
-                where=LeaseRecord.expires_at <= func.now(),
-            )
-            .returning(LeaseRecord.holder_id)
-        )
-        async with self._engine.begin() as connection:
-            return await connection.scalar(statement) is not None
+        parameters = {"device": device_id, "holder": holder_id, "duration": duration}
+        async with self._engine.connect() as connection:
+            return await connection.scalar(_ACQUIRE, parameters) is not None
 
     async def request_revocation(self, device_id: UUID, reason: ErrorCode) -> None:
         """Notify the holder. One that misses the notification learns of it when it renews."""
-        async with self._engine.begin() as connection:
+        async with self._engine.connect() as connection:
             holder_id = await connection.scalar(
                 update(LeaseRecord)
                 .where(LeaseRecord.device_id == device_id)
@@ -60,11 +76,11 @@ class LeaseRepository:
             .values(expires_at=func.now() + duration)
             .returning(LeaseRecord.holder_id, LeaseRecord.revocation_reason)
         )
-        async with self._engine.begin() as connection:
+        async with self._engine.connect() as connection:
             return {row[0]: row[1] for row in await connection.execute(statement)}
 
     async def release(self, holder_ids: Collection[int]) -> None:
-        async with self._engine.begin() as connection:
+        async with self._engine.connect() as connection:
             await connection.execute(delete(LeaseRecord).where(_match_holders(holder_ids)))
 
     async def listen_for_revocations(self, handle: Callable[[int, ErrorCode], None]) -> None:
@@ -74,7 +90,6 @@ class LeaseRepository:
             driver = cast(AsyncConnection[Any], pooled.driver_connection)
             try:
                 await driver.execute(f"LISTEN {REVOCATION_CHANNEL}")
-                await driver.commit()
                 async for notification in driver.notifies():
                     holder_id, reason = notification.payload.split()
                     handle(int(holder_id), ErrorCode(reason))
