@@ -1,10 +1,12 @@
 import { z } from 'zod'
 
+import { getPostPreview } from '@/features/speech/script/postPreview'
 import { ENGINE_IDS } from '@/features/voices/types'
 import { getDateKey } from '@/utils/dateKey'
 
 import type { FinishedPost } from './types'
 
+/** Search covers the preview only. */
 const PREVIEW_MAX_LENGTH = 400
 
 export const historyEntrySchema = z.object({
@@ -28,17 +30,10 @@ export const historyEntrySchema = z.object({
 
 export type HistoryEntry = z.infer<typeof historyEntrySchema>
 
-function getPreview(text: string): string {
-  return text
-    .replace(/\s+/g, ' ')
-    .trim()
-    .slice(0, PREVIEW_MAX_LENGTH)
-    .replace(/[\ud800-\udbff]$/, '') // The cut can split a surrogate pair.
-}
-
 export function buildHistoryEntry(
   { post, isReactionPending, ...details }: FinishedPost,
-  nowMs: number
+  nowMs: number,
+  language: string
 ): Omit<HistoryEntry, 'id'> {
   return {
     ...details,
@@ -46,7 +41,7 @@ export function buildHistoryEntry(
     messageId: post.messageId,
     lastMessageId: post.lastMessageId,
     sender: post.sender,
-    preview: getPreview(post.text),
+    preview: getPostPreview(post, language, PREVIEW_MAX_LENGTH),
     expiresAtMs: post.expiresAt === null ? null : Date.parse(post.expiresAt),
     reaction: isReactionPending ? 'pending' : 'none',
     heardAt: new Date(nowMs).toISOString(),

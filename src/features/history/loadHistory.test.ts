@@ -61,6 +61,13 @@ describe('entries', () => {
     expect(messageIds).toHaveLength(PAGE_SIZE + 2)
   })
 
+  test('do not reveal a spoiler', async () => {
+    const harness = await setUp()
+    const entities = [{ type: 'spoiler' as const, offset: 14, length: 10, url: null }]
+    harness.addEntry({ text: 'The killer is the butler', entities })
+    expect((await harness.readEntries())[0]?.preview).not.toContain('butler')
+  })
+
   test('survive an invalid page index', async () => {
     const harness = await setUp()
     harness.addEntries(PAGE_SIZE + 1)

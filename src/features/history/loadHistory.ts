@@ -40,7 +40,7 @@ function getPendingReactionKey(postKey: string): string {
 export async function loadHistory(
   context: AccountContext & { outbox: Pick<Outbox, 'settlements'> }
 ): Promise<History> {
-  const { storage, outbox } = context
+  const { storage, outbox, i18n } = context
   const { clock, crashReporter } = context.platform
   const [log, dayTotals, chats = []] = await Promise.all([
     loadEntryLog(storage),
@@ -75,7 +75,7 @@ export async function loadHistory(
   return {
     state,
     addEntry(finishedPost) {
-      const entry = buildHistoryEntry(finishedPost, clock.getTimeMs())
+      const entry = buildHistoryEntry(finishedPost, clock.getTimeMs(), i18n.language)
       recordChat(entry.chatId, entry.chatTitle)
       dayTotals.update(entry.dateKey, (total) => ({
         entryCount: (total?.entryCount ?? 0) + 1,

@@ -7,8 +7,12 @@ import { cleanText } from '../text/cleanText'
 const PREVIEW_SOURCE_LENGTH = 240
 
 /** Returns the opening of a post on one line, with its spoilers hidden. It can be empty. */
-export function getPostPreview(post: Post, language: string): string {
-  const opening = cleanText(post.text.slice(0, PREVIEW_SOURCE_LENGTH), post.entities)
+export function getPostPreview(
+  post: Post,
+  language: string,
+  maxSourceLength = PREVIEW_SOURCE_LENGTH
+): string {
+  const opening = cleanText(post.text.slice(0, maxSourceLength), post.entities)
   const text = expandPlaceholders(opening, language).text.replace(/\s+/g, ' ').trim()
   const label = post.media && post.media !== 'other' && getSpokenWords(language).words[post.media]
   return [label, text || post.fileName].filter(Boolean).join(' · ')
