@@ -1,6 +1,5 @@
 import type { Connection } from '@/api/connection'
-import type { SponsoredMessage } from '@/api/generated'
-import { getSourceRef, type Source } from '@/features/sources/types'
+import type { SourceRef, SponsoredMessage } from '@/api/generated'
 import type { System } from '@/platform/system'
 
 type Requester = Pick<Connection, 'request'>
@@ -12,9 +11,9 @@ const viewedMessages = new WeakSet<SponsoredMessage>()
 
 export async function fetchSponsoredMessage(
   connection: Requester,
-  source: Source
+  source: SourceRef
 ): Promise<SponsoredMessage | null> {
-  const reply = await connection.request({ type: 'sponsored.get', source: getSourceRef(source) })
+  const reply = await connection.request({ type: 'sponsored.get', source })
   return reply.messages[0] ?? null
 }
 

@@ -20,13 +20,12 @@ export function useSponsoredMessage(chatId: number, isOnScreen: boolean): Sponso
   const isConnected = useStore(connection.state, ({ status }) => status === 'connected')
   const isForeground = useStore(system.appState, (state) => state.isForeground)
   const isActive = isConnected && isForeground
-  const source = sources.get(chatId)
 
-  // eslint-disable-next-line @tanstack/query/exhaustive-deps -- chatId identifies the source.
+  // eslint-disable-next-line @tanstack/query/exhaustive-deps -- The services last as long as the cache.
   const { data: message = null } = useQuery({
     queryKey: ['sponsoredMessage', chatId],
-    queryFn: () => (source ? fetchSponsoredMessage(connection, source) : null),
-    enabled: isActive && source?.kind === 'channel',
+    queryFn: async () => fetchSponsoredMessage(connection, await sources.resolveRef(chatId)),
+    enabled: isActive && sources.get(chatId)?.kind === 'channel',
     staleTime: CACHE_DURATION_MS,
     gcTime: CACHE_DURATION_MS,
   })

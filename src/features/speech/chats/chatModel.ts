@@ -26,7 +26,7 @@ export const EMPTY_CHAT_MODEL: ChatModel = {
 
 const LANGUAGE_SAMPLE_COUNT = 5
 /** Detection is the costliest step of storing a post, so a known chat is only sampled. */
-const LANGUAGE_SAMPLE_INTERVAL = 8
+const LANGUAGE_SAMPLE_INTERVAL = 16
 const MIN_SAMPLE_WORD_COUNT = 4
 
 /** Returns the chat's most frequent recent language; the latest wins a tie. */

@@ -2,13 +2,12 @@ import { z } from 'zod'
 
 import type { Post } from '@/api/generated'
 
-import { hashText, normalizeForHash } from '../text/hash'
-import { joinLines } from '../text/lines'
-import { getFullSourceRange, type MappedText } from '../text/mappedText'
-import { PLACEHOLDERS } from '../text/placeholders'
+import { hashWording } from '../text/hash'
+import { hasLink, joinLines } from '../text/lines'
+import type { MappedText } from '../text/mappedText'
 import { countWords } from '../text/words'
 
-/** It holds hashes only, so no text outlives its post. */
+/** It holds hashes only, so no text outlives its post. They ignore links, which can vary. */
 export const footerModelSchema = z.object({
   /** The latest posts of more than one line, oldest first. */
   recentPosts: z.array(z.object({ textHash: z.number(), lineHashes: z.array(z.number()) })),
@@ -29,23 +28,9 @@ const MIN_UNLINKED_SHARE = 0.25
 /** After a shorter text ("Line 4"), a repeated line without a link is the news itself. */
 const MIN_BODY_WORD_COUNT = 4
 
-const MENTION = /(?<!\w)@[A-Za-z]/
 const TAG = /[#@]\S+/g
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u
 const BODY_SAMPLE_LENGTH = 200
-
-/** Links are already placeholders, which the hash ignores, so a footer's link can vary. */
-function hashLine(line: MappedText): number {
-  return hashText(normalizeForHash(line.text))
-}
-
-export function hasLink(post: Post, line: MappedText): boolean {
-  if (line.text.includes(PLACEHOLDERS.link) || MENTION.test(line.text)) return true
-  const { start, end } = getFullSourceRange(line)
-  return post.entities.some(
-    ({ type, offset, length }) => type === 'textUrl' && offset < end && offset + length > start
-  )
-}
 
 function isTagLine({ text }: MappedText): boolean {
   return !LETTER_OR_DIGIT.test(text.replace(TAG, ''))
@@ -58,15 +43,15 @@ export function learnFooters(
 ): FooterModel {
   const closingLines = lines.slice(1).slice(-MAX_FOOTER_LINE_COUNT).reverse()
   if (closingLines.length === 0) return model
-  const textHash = hashText(joinLines(lines))
+  const textHash = hashWording(joinLines(lines))
   // A post that is published again says nothing about how other posts end.
   if (model.recentPosts.some((recentPost) => recentPost.textHash === textHash)) return model
 
-  const lineHashes = closingLines.map(hashLine)
+  const lineHashes = closingLines.map((line) => hashWording(line.text))
   const recentPosts = [...model.recentPosts, { textHash, lineHashes }].slice(-MAX_RECENT_POST_COUNT)
   const footerHashes = new Set(model.footerHashes)
-  for (const [index, line] of closingLines.entries()) {
-    const hash = lineHashes[index] ?? 0
+  for (const line of closingLines) {
+    const hash = hashWording(line.text)
     const count = recentPosts.filter((recentPost) => recentPost.lineHashes.includes(hash)).length
     const isFooter =
       footerHashes.delete(hash) ||
@@ -88,7 +73,7 @@ export function omitFooters(
   if (model.footerHashes.length === 0) return lines
   const footerLines = lines
     .slice(-MAX_FOOTER_LINE_COUNT)
-    .filter((line) => model.footerHashes.includes(hashLine(line)))
+    .filter((line) => model.footerHashes.includes(hashWording(line.text)))
   if (footerLines.length === 0) return lines
 
   const bodyLines = lines.filter((line) => !footerLines.includes(line))

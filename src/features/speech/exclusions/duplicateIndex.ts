@@ -2,11 +2,8 @@ import { z } from 'zod'
 
 import type { Post } from '@/api/generated'
 import { getPostKey } from '@/features/posts/types'
-import { DAY_MS } from '@/utils/duration'
 
 import type { Fingerprint } from './fingerprint'
-
-export const DUPLICATE_WINDOW_MS = 3 * DAY_MS
 
 /** A post that is queued or was heard, and that later posts can therefore repeat. */
 export const originalSchema = z.object({
@@ -31,17 +28,18 @@ export function createDuplicateIndex(): DuplicateIndex {
   /** Each list is in the order of addition. */
   const originalsByHash = new Map<number, Original[]>()
 
-  function findByHash(post: Post, hash: number, isEligible: (original: Original) => boolean) {
+  function findOriginalKey(post: Post, fingerprint: Fingerprint): string | null {
     const key = getPostKey(post)
     const sentAtMs = Date.parse(post.sentAt)
-    const match = originalsByHash
-      .get(hash)
-      ?.find(
-        (original) =>
-          Math.abs(original.sentAtMs - sentAtMs) <= DUPLICATE_WINDOW_MS &&
-          (original.key === key || isEligible(original))
-      )
-    return match && match.key !== key ? match.key : null
+    for (const hash of new Set([fingerprint.bodyHash, fingerprint.uncreditedHash])) {
+      for (const original of originalsByHash.get(hash) ?? []) {
+        if (original.key === key) break
+        const isInWindow = Math.abs(original.sentAtMs - sentAtMs) <= fingerprint.windowMs
+        const isSameText = hash === fingerprint.bodyHash
+        if (isInWindow && (isSameText || original.chatId !== post.chatId)) return original.key
+      }
+    }
+    return null
   }
 
   return {
@@ -62,8 +60,6 @@ export function createDuplicateIndex(): DuplicateIndex {
       }
       originalsByKey.delete(key)
     },
-    findOriginalKey: (post, { bodyHash, uncreditedHash }) =>
-      findByHash(post, bodyHash, () => true) ??
-      findByHash(post, uncreditedHash, (original) => original.chatId !== post.chatId),
+    findOriginalKey,
   }
 }

@@ -1,7 +1,8 @@
 import type { Post } from '@/api/generated'
+import { DAY_MS, HOUR_MS } from '@/utils/duration'
 
-import { hasLink } from '../chats/footers'
-import { createHasher, normalizeForHash } from '../text/hash'
+import { createHasher } from '../text/hash'
+import { hasLink } from '../text/lines'
 import type { MappedText } from '../text/mappedText'
 import { countWords } from '../text/words'
 
@@ -17,27 +18,28 @@ export interface Fingerprint {
   uncreditedHash: number
   /** The texts that would repeat this post. */
   prefixHashes: number[]
+  /** How far apart the post and its original can have been sent. */
+  windowMs: number
 }
 
+export const DUPLICATE_WINDOW_MS = 3 * DAY_MS
 const MIN_WORD_COUNT = 12
+/** For a post that only its footer makes long enough: hours later, the same alert is news again. */
+const SHORT_BODY_WINDOW_MS = HOUR_MS
+const MIN_SHORT_BODY_WORD_COUNT = 6
 const MAX_CREDIT_WORD_COUNT = 8
 const MAX_PREFIX_COUNT = 5
-const SENTENCE_BREAK = /(?<=[.!?…؟।]) |(?<=[。！？])/
-const TAGS_ONLY = /^[#@]\S+(?: [#@]\S+)*$/
+const SENTENCE_END = /[.!?…؟।] |[。！？]/g
+const NUMBER = /(?<![@\w])\p{N}/u
 
-/** Whether the last sentence is like `via @channel`, or a footer that is not learned yet. */
-function endsInCredit(post: Post, lines: readonly MappedText[], lastSentence: string): boolean {
-  const lastLine = lines.at(-1)
-  if (TAGS_ONLY.test(lastSentence)) return true
+/** Whether `line` is like `via @channel`, or a footer that is not learned yet. */
+function isCredit(post: Post, line: MappedText): boolean {
   return (
-    lastLine !== undefined &&
-    countWords(lastLine.text) <= MAX_CREDIT_WORD_COUNT &&
-    !/\p{N}/u.test(lastLine.text) &&
-    hasLink(post, lastLine)
+    hasLink(post, line) && countWords(line.text) <= MAX_CREDIT_WORD_COUNT && !NUMBER.test(line.text)
   )
 }
 
-/** Returns null if `bodyLines`, the post without its footers, is too short to be a duplicate. */
+/** `bodyLines` is the post without its footers. Returns null if it is too short to be a duplicate. */
 export function createFingerprint(
   post: Post,
   bodyLines: readonly MappedText[]
@@ -47,24 +49,31 @@ export function createFingerprint(
   const hashes: number[] = []
   let wordCount = 0
   let hashBeforeLastLine: number | undefined
-  let lastSentence = ''
   for (const line of bodyLines) {
     hashBeforeLastLine = hashes.at(-1)
-    for (const sentence of line.text.split(SENTENCE_BREAK)) {
-      hasher.append(normalizeForHash(sentence))
+    for (const sentence of line.text.replace(SENTENCE_END, '$&\n').split('\n')) {
+      hasher.append(sentence)
       if (wordCount < MIN_WORD_COUNT) wordCount += countWords(sentence)
       if (wordCount >= MIN_WORD_COUNT) hashes.push(hasher.getHash())
-      lastSentence = sentence
     }
   }
 
   const bodyHash = hashes.at(-1)
-  if (bodyHash === undefined) return null
-  const hashBeforeCredit = TAGS_ONLY.test(lastSentence) ? hashes.at(-2) : hashBeforeLastLine
-  const hasCredit = endsInCredit(post, bodyLines, lastSentence)
+  if (bodyHash === undefined) {
+    if (wordCount < MIN_SHORT_BODY_WORD_COUNT || countWords(post.text) < MIN_WORD_COUNT) return null
+    const hash = hasher.getHash()
+    return {
+      bodyHash: hash,
+      uncreditedHash: hash,
+      prefixHashes: [hash],
+      windowMs: SHORT_BODY_WINDOW_MS,
+    }
+  }
+  const hasCredit = bodyLines.slice(-1).some((line) => isCredit(post, line))
   return {
     bodyHash,
-    uncreditedHash: (hasCredit ? hashBeforeCredit : undefined) ?? bodyHash,
+    uncreditedHash: (hasCredit ? hashBeforeLastLine : undefined) ?? bodyHash,
     prefixHashes: [...new Set([...hashes.slice(0, 1), ...hashes.slice(-MAX_PREFIX_COUNT)])],
+    windowMs: DUPLICATE_WINDOW_MS,
   }
 }

@@ -3,12 +3,8 @@ import { z } from 'zod'
 import type { Clock } from '@/platform/clock'
 import type { StorageScope } from '@/storage/types'
 
-import {
-  createDuplicateIndex,
-  DUPLICATE_WINDOW_MS,
-  originalSchema,
-  type DuplicateIndex,
-} from './duplicateIndex'
+import { createDuplicateIndex, originalSchema, type DuplicateIndex } from './duplicateIndex'
+import { DUPLICATE_WINDOW_MS } from './fingerprint'
 
 const KEY_PREFIX = 'originals:'
 const PAGE_SIZE = 50

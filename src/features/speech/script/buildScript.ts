@@ -22,9 +22,10 @@ export interface ScriptOptions {
   pronounce: Pronouncer
 }
 
-/** An opening such as `Breaking` or a hashtag is a label; the headline follows it. */
+/** An opening such as `Breaking`, `The mayor:` or a hashtag is a label; the headline follows. */
 const MIN_HEADLINE_WORD_COUNT = 2
-const TAG_LINE = /^(?:#\S+\s*)+$/
+const LABEL_END = /[:：]$/
+const TAG_LINE = /^#\S+(?:\s+#\S+)*$/
 
 const segmentTexts = new WeakMap<Segment, MappedText>()
 
@@ -55,6 +56,7 @@ function countHeadlineSegments(post: Post, segments: readonly Segment[]): number
     ({ text, range }) =>
       range !== null &&
       countWords(text) >= MIN_HEADLINE_WORD_COUNT &&
+      !LABEL_END.test(text) &&
       !TAG_LINE.test(post.text.slice(Math.max(0, range.start - 1), range.end).trim())
   )
   return headlineIndex === -1 ? segments.length : headlineIndex + 1

@@ -9,7 +9,7 @@ import type { Pronouncer } from './pronunciations'
 /** The sign of a hashtag or a mention; not the one in `C#`, `#1` or an e-mail address. */
 const TAG_SIGN = /(?<![\w&.+-])(?:#(?=\d*[\p{L}_])|@(?=[A-Za-z]))/gu
 const UNDERSCORES = /_+/g
-const BULLET = /^(?:[•‣⁃·] ?|[*>] )/g
+const BULLET = /^(?:[•‣⁃·∙] ?|[*>] )/g
 const WORD_CHARACTER = /[\p{L}\p{N}\uE000-\uE002]/u
 
 export function expandPlaceholders(sentence: MappedText, language: string): MappedText {

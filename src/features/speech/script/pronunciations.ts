@@ -8,7 +8,7 @@ export type Pronouncer = (input: MappedText) => MappedText
 
 /** Returns a term that the user typed in the form that it has in a post's cleaned text. */
 export function cleanTerm(term: string): string {
-  return cleanText(term.normalize()).text.replace(PLACEHOLDER, ' ').replace(/\s+/g, ' ').trim()
+  return cleanText(term).text.replace(PLACEHOLDER, ' ').replace(/\s+/g, ' ').trim()
 }
 
 /** The pronouncer ignores case, prefers the longest term, and never replaces its own output. */

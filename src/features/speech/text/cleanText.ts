@@ -17,7 +17,10 @@ const INVISIBLE =
   /[\u0332-\u0338]|[\u00AD\u061C\u0640\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g
 /** Mathematical, circled, squared and full-width letters, ligatures and Arabic presentation forms. */
 const STYLED_CHARACTER =
-  /[ℂℊ-ℎℐ-ℒℕℙ-ℝℤℨℬℭℯ-ℱℳℴ①-⑳Ⓐ-ⓩ０-９Ａ-Ｚａ-ｚ\uFB00-\uFB06\uFB50-\uFDFB\uFE70-\uFEFC\u{1D400}-\u{1D7FF}\u{1F130}-\u{1F149}](?!\uFE0F)/gu
+  /[ℂℊ-ℎℐ-ℒℕℙ-ℝℤℨℬℭℯ-ℱℳℴ①-⑳Ⓐ-ⓩＡ-Ｚａ-ｚ\uFB00-\uFB06\uFB50-\uFDFB\uFE70-\uFEFC\u{1D400}-\u{1D7FF}\u{1F130}-\u{1F149}](?!\uFE0F)/gu
+
+/** Some keyboards type an accent as a separate character. */
+const DECOMPOSED_LETTER = /[^\u0300-\u036F][\u0300-\u036F\u3099\u309A]+/g
 
 const PICTOGRAPH = [
   '[#*]\\uFE0F?\\u20E3',
@@ -68,6 +71,7 @@ export function cleanText(text: string, entities: readonly TextEntity[] = []): M
   let result = replaceRanges(createMappedText(source), listEntityReplacements(source, entities))
   result = replaceMatches(result, INVISIBLE, '')
   result = replaceMatches(result, STYLED_CHARACTER, ([character]) => character.normalize('NFKC'))
+  result = replaceMatches(result, DECOMPOSED_LETTER, ([letter]) => letter.normalize())
   result = replaceMatches(result, EMOJI, ' ')
   result = replaceMatches(result, EMOJI_REMAINDER, '')
   result = replaceLinks(result)

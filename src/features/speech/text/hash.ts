@@ -1,29 +1,47 @@
-/** Punctuation and spaces, except where they change a meaning: `?`, `%`, `-5`, `1.5`. */
-const INSIGNIFICANT =
-  /(?<!\d)[-−](?=\d)|(?<=\d)[^\p{L}\p{N}%](?=\d)|([^\p{L}\p{M}\p{N}\p{Sc}%?？؟+<>])/gu
+/** Letters, digits and the few signs that change a meaning. */
+const SIGNIFICANT_CHARACTER = /[\p{L}\p{M}\p{N}\p{Sc}\p{Cs}%?？؟+<>]/u
+const INSIGNIFICANT = 1
+const MINUS_CODES = ['-', '−'].map((sign) => sign.charCodeAt(0))
 
-/** Returns `text` without the differences that a repost makes to its form. */
-export function normalizeForHash(text: string): string {
-  return text
-    .normalize()
-    .toLowerCase()
-    .replace(INSIGNIFICANT, (character, insignificant) => (insignificant ? '' : character))
+/** Caches `foldCharacter`, because every character of every fetched post passes through it. */
+const foldedCodes = new Uint16Array(2 ** 16)
+
+function foldCharacter(code: number): number {
+  const character = String.fromCharCode(code)
+  return SIGNIFICANT_CHARACTER.test(character)
+    ? character.toLowerCase().charCodeAt(0)
+    : INSIGNIFICANT
 }
 
+function isDigit(code: number): boolean {
+  return code >= 0x30 && code <= 0x39
+}
+
+/** Whether the punctuation at `index` belongs to a number, as in `-5` or `1.5`. */
+function isInNumber(text: string, index: number): boolean {
+  return (
+    isDigit(text.charCodeAt(index + 1)) &&
+    (isDigit(text.charCodeAt(index - 1)) || MINUS_CODES.includes(text.charCodeAt(index)))
+  )
+}
+
+/** Hashes the wording of a text: case, spacing and most punctuation make no difference. */
 export interface Hasher {
   append(text: string): void
   /** Returns a 52-bit hash of all the text so far. */
   getHash(): number
 }
 
-/** Two independent multiplicative hashes; hashes are persisted, so the constants are fixed. */
+/** Two independent multiplicative hashes. Hashes are persisted, so the constants are fixed. */
 export function createHasher(): Hasher {
-  let low = 0x811c9dc5
-  let high = 0x9e3779b9
+  let low = 0x811c9dc5 | 0
+  let high = 0x9e3779b9 | 0
   return {
     append(text) {
       for (let index = 0; index < text.length; index += 1) {
-        const code = text.charCodeAt(index)
+        const rawCode = text.charCodeAt(index)
+        const code = (foldedCodes[rawCode] ||= foldCharacter(rawCode))
+        if (code === INSIGNIFICANT && !isInNumber(text, index)) continue
         low = Math.imul(low ^ code, 0x01000193)
         high = Math.imul(high ^ (high >>> 15) ^ code, 0x85ebca6b)
       }
@@ -32,7 +50,7 @@ export function createHasher(): Hasher {
   }
 }
 
-export function hashText(text: string): number {
+export function hashWording(text: string): number {
   const hasher = createHasher()
   hasher.append(text)
   return hasher.getHash()

@@ -8,6 +8,8 @@ import {
 } from './abbreviations'
 import { forEachMatch, splitAtOffsets, type MappedText } from './mappedText'
 
+export const UNKNOWN_LANGUAGE = 'und'
+
 /** Terminal punctuation or a smiley, with the quotation marks and brackets that it closes. */
 const TERMINATOR = /([.!?…。！？｡؟۔।॥։።។။]+(?: \.)*|[:;]-?\)+)(?: ?»|["'”’“)\]」』）】])*/g
 const UNSPACED_TERMINATOR = /[。！？｡।។။]/
@@ -33,8 +35,9 @@ function isFinalStop(before: string, nextWord: string, language: string): boolea
   if (NAME_PREFIXES.has(lowerToken) && !/^\p{Lu}{2}/u.test(token)) return false
   if (isNumberNext && NUMBER_PREFIXES.has(lowerToken)) return false
   // After a number, a single letter is a unit, as in `2007 г.`, and not an initial.
-  if (/\d ?\p{Ll}$/u.test(before)) return !isNumberNext
-  const isOrdinal = /^\d{1,2}$/.test(token) && ORDINAL_STOP_LANGUAGES.has(language)
+  if (/\d[ -]?\p{Ll}$/u.test(before)) return !isNumberNext
+  const hasOrdinalStops = language === UNKNOWN_LANGUAGE || ORDINAL_STOP_LANGUAGES.has(language)
+  const isOrdinal = hasOrdinalStops && /^\d{1,2}$/.test(token)
   if (isOrdinal || SINGLE_LETTER.test(token) || DOTTED_ABBREVIATION.test(token)) {
     return SENTENCE_OPENERS.has(nextWord)
   }
@@ -54,7 +57,8 @@ function isSentenceEnd(match: RegExpExecArray, sentenceStart: number, language: 
   if (punctuation !== terminator && CJK_CONTINUATION.test(after.trimStart())) return false
   if (UNSPACED_TERMINATOR.test(terminator)) return true
   if (/[!?]/.test(terminator) && CJK_START.test(after)) return true
-  if (!after.startsWith(' ') || /^\p{Ll}+$/u.test(nextWord)) return false
+  if (!after.startsWith(' ')) return false
+  if (/^\p{Ll}+$/u.test(nextWord) && !after.startsWith(' @')) return false
   // An omission inside a sentence: `[...]` or `. . .`
   if (before.endsWith('[') || terminator === '. . .') return false
   // `U.S. I` and `J. A. Smith`: a letter with its own full stop is another initial.
@@ -78,7 +82,8 @@ function findListItemOffsets(text: string): number[] {
   return offsets
 }
 
-function findSentenceOffsets(text: string, language: string): number[] {
+/** Returns where each sentence but the last ends. */
+export function findSentenceOffsets(text: string, language: string): number[] {
   const offsets: number[] = []
   forEachMatch(text, TERMINATOR, (match, { end }) => {
     if (isSentenceEnd(match, offsets.at(-1) ?? 0, language)) offsets.push(end)
