@@ -1,6 +1,7 @@
 // Must precede uuid and the ciphers: Hermes has no `crypto.getRandomValues`.
 import 'react-native-get-random-values'
 
+import { createElement } from 'react'
 import { AppRegistry } from 'react-native'
 
 import { registerHeadlessFetch } from '@/platform/native/backgroundFetch'
@@ -24,7 +25,7 @@ const startup = createStartup(() => createServices(platform), platform.crashRepo
 void startup.loadServices()
 
 function Earshot() {
-  return <Root platform={platform} startup={startup} />
+  return createElement(Root, { platform, startup })
 }
 
 AppRegistry.registerComponent('Earshot', () => Earshot)

@@ -32,9 +32,14 @@ export function createMediaSession(
     if (!isConfigured) configure()
     try {
       await AudioManager.setAudioSessionActivity(true)
-      await output.start()
     } catch {
       // Both systems refuse during a call.
+      return false
+    }
+    try {
+      await output.start()
+    } catch (error) {
+      crashReporter.reportError(error)
       return false
     }
     setWakeLockHeld(true)
