@@ -5,9 +5,11 @@ from contextlib import AsyncExitStack
 import pytest
 
 from dev.simulator import Simulator
+from earshot.database import create_database_engine
 from earshot.settings import Settings
 from tests.support.database import create_test_database
 from tests.support.servers import run_server
+from tests.support.smtp import Mailbox
 
 NO_LIMIT = 1_000_000
 
@@ -91,3 +93,25 @@ def any_chat(request, account):
 async def socket(server, account):
     """An authenticated socket of `account`."""
     return await server.connect(account)
+
+
+@pytest.fixture
+async def mailbox():
+    mailbox = Mailbox()
+    await mailbox.start()
+    yield mailbox
+    mailbox.stop()
+
+
+@pytest.fixture
+def own_database_url():
+    """A migrated database that no other test uses."""
+    with create_test_database() as url:
+        yield url
+
+
+@pytest.fixture
+async def own_engine(own_database_url):
+    engine = create_database_engine(own_database_url)
+    yield engine
+    await engine.dispose()
