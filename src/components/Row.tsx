@@ -32,7 +32,7 @@ type CommonRowProps = RowContentProps & {
 function getRowLabel({ spokenLabel, title, subtitle, value }: CommonRowProps): string {
   return (
     spokenLabel ??
-    [title, value, subtitle].filter((part) => part && typeof part === 'string').join(', ')
+    [title, value, typeof subtitle === 'string' && subtitle].filter(Boolean).join(', ')
   )
 }
 
@@ -74,6 +74,7 @@ function PressableRow(props: PressableRowProps): ReactElement {
             label={button.label}
             icon={button.icon ?? EllipsisVertical}
             iconSize={20}
+            variant="quiet"
             onPress={button.onPress}
           />
         </View>

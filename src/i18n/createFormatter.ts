@@ -30,6 +30,8 @@ export interface Formatter {
   formatDate(date: DateInput, options: Intl.DateTimeFormatOptions): string
   /** "08:14" or "8:14 AM", as the phone's 24-hour setting has it. */
   formatTime(date: DateInput): string
+  /** "18" or "6 PM" */
+  formatHour(hour: number): string
   /** Formats an `HH:mm` setting like `formatTime`. */
   formatTimeOfDay(time: string): string
   /** "Today", "Yesterday", "Mon, 4 Jan", or with the year if it is not the current one. */
@@ -85,6 +87,11 @@ export function createFormatter(
     formatSpokenTimer: (durationSec) => formatSpokenTimer(t, durationSec),
     formatDate,
     formatTime,
+    formatHour: (hour) =>
+      formatDate(new Date(2001, 0, 1, hour), {
+        hour: 'numeric',
+        hourCycle: deviceLocale.uses24HourClock() ? 'h23' : 'h12',
+      }),
     formatTimeOfDay(time) {
       const [hours, minutes] = time.split(':').map(Number)
       return formatTime(new Date(2001, 0, 1, hours, minutes))

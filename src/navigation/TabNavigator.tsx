@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { HistoryScreen } from '@/screens/HistoryScreen'
 import { PlayerScreen } from '@/screens/PlayerScreen'
 import { SettingsScreen } from '@/screens/SettingsScreen'
+import { SourcesScreen } from '@/screens/SourcesScreen'
 import { StatsScreen } from '@/screens/StatsScreen'
 import { useAccountServices } from '@/services/ServicesContext'
 
@@ -23,6 +24,7 @@ export function TabNavigator(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Player" component={PlayerScreen} />
+      <Tab.Screen name="Sources" component={SourcesScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />
       <Tab.Screen name="Stats" component={StatsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />

@@ -92,7 +92,7 @@ export const HistoryRow = memo(function HistoryRow({ entry }: HistoryRowProps): 
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  preview: { paddingBottom: SPACING.xs, paddingTop: 2 },
+  preview: { marginBottom: SPACING.xs, marginTop: 2 },
   details: { columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
   detail: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs, maxWidth: '100%' },
   detailText: { flexShrink: 1 },

@@ -18,6 +18,7 @@ export function AboutSection(): ReactElement {
   const { platform } = useServices()
   const { session, connection } = useAccountServices()
   const isReachable = useStore(connection.state, ({ status }) => status !== 'offline')
+  // eslint-disable-next-line @tanstack/query/exhaustive-deps -- `platform` never changes.
   const { data: serverInfo } = useQuery({
     queryKey: ['serverInfo', session.serverUrl],
     queryFn: () => getServerInfo(platform, session.serverUrl),

@@ -22,11 +22,10 @@ export function buildBars(
 ): Bar[] {
   if (kind === 'day') {
     return (summary.days[0]?.secondsByHour ?? []).map((seconds, hour) => {
-      const time = formatter.formatTimeOfDay(`${hour}:00`)
       return {
         seconds,
-        axisLabel: hour % HOURS_PER_AXIS_LABEL === 0 ? time : null,
-        spokenLabel: time,
+        axisLabel: hour % HOURS_PER_AXIS_LABEL === 0 ? formatter.formatHour(hour) : null,
+        spokenLabel: formatter.formatTimeOfDay(`${hour}:00`),
         isCurrent: offset === 0 && hour === new Date(nowMs).getHours(),
       }
     })
