@@ -1,5 +1,6 @@
 """posts.fetch, posts.get and cursor.find."""
 
+import asyncio
 from datetime import UTC, datetime, timedelta
 from itertools import pairwise
 
@@ -7,6 +8,7 @@ import pytest
 from telethon import functions, types
 
 from tests.support.sockets import build_refusal, get_texts
+from tests.support.waiting import wait_until
 
 START = datetime(2026, 1, 1, tzinfo=UTC)
 
@@ -58,6 +60,18 @@ async def test_gaps_in_message_ids_lose_no_post(socket, channel):
     channel.delete(*range(1, 151), *range(161, 391))
 
     assert get_texts(await socket.fetch_posts(channel)) == texts[150:160] + texts[390:]
+
+
+async def test_pages_end_without_has_more_when_the_top_message_is_gone(socket, account, channel):
+    publish_posts(channel, 101)
+    with account.hold_responses(functions.messages.GetHistoryRequest):
+        watching = asyncio.create_task(socket.watch(channel, limit=1000))
+        await wait_until(lambda: account.get_requests(functions.messages.GetHistoryRequest))
+        channel.delete(101)
+
+    batches = (await watching)["batches"]
+
+    assert [(batch["cursor"], batch["hasMore"]) for batch in batches] == [(100, True), (100, False)]
 
 
 async def test_limit_ends_the_last_page_early(socket, channel):

@@ -1,12 +1,12 @@
 from datetime import timedelta
 
-from sqlalchemy import Interval, bindparam, case, func, select
+from sqlalchemy import Interval, bindparam, case, func, select, type_coerce
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from earshot.limits.models import RateCounter
 
-REMAINING_TIME = RateCounter.expires_at - func.now()
+REMAINING_TIME = type_coerce(RateCounter.expires_at - func.now(), Interval())
 
 # Built once: building it costs as much CPU as running it, and every connection runs it.
 _IS_EXPIRED = RateCounter.expires_at <= func.now()

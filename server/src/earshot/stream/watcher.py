@@ -118,6 +118,7 @@ class SourceWatcher:
     async def _send_new_posts(self, source: WatchedSource, create_frame: PageFrameFactory) -> None:
         has_more = source.has_new_messages and source.top_message_id > source.position.cursor
         source.has_new_messages = False
+        first_cursor = source.position.cursor
         while has_more and source.credit > 0 and not source.is_unavailable:
             start = source.position
             try:
@@ -132,7 +133,8 @@ class SourceWatcher:
             source.position = page.end
             source.credit -= len(page.posts)
             has_more = page.has_more
-            if page.end.cursor > start.cursor:
+            # An empty page is sent only to end a series whose previous page had `has_more`.
+            if page.end.cursor > first_cursor:
                 await self._transport.send(
                     create_frame(
                         chat_id=source.ref.chat_id,

@@ -2,9 +2,10 @@
 
 import asyncio
 from collections.abc import Awaitable, Callable
-from typing import Any
+from typing import Any, cast
 
 from telethon import TelegramClient, events, types
+from telethon.sessions import StringSession
 from telethon.tl.tlobject import TLObject, TLRequest
 
 from earshot.errors import ErrorCode
@@ -31,7 +32,7 @@ class TelegramConnection:
             return await _await_reply(self._client(request), self._timeout_seconds)
 
     async def download_photo(self, location: types.InputPeerPhotoFileLocation) -> bytes:
-        download = self._client.download_file(location)  # type: ignore[arg-type]
+        download = self._client.download_file(location)
         content: bytes = await _await_reply(download, self._timeout_seconds)
         return content
 
@@ -45,7 +46,7 @@ class TelegramConnection:
 
     def export_session(self) -> str:
         """Return the data centre and the auth key, which give full access to the account."""
-        return str(self._client.session.save())
+        return str(cast(StringSession, self._client.session).save())
 
 
 async def _await_reply(reply: Awaitable[Any], timeout_seconds: float | None) -> Any:
