@@ -21,14 +21,15 @@ function normalizePhoneInput(input: string): string {
 /** Returns the number in E.164 format, or null. A `+` or `00` prefix overrides `country`. */
 export function parsePhone(input: string, country: CountryCode): string | null {
   const text = normalizePhoneInput(input)
-  // Several countries dial abroad with a prefix that only begins with 00, so that reading is first.
-  for (const candidate of [text, text.replace(/^00/, '+')]) {
-    const number = parsePhoneNumberFromString(candidate, {
-      defaultCountry: country,
-      extract: false,
-    })
-    if (number?.isPossible()) return number.number
-  }
+  // 00 can stand for the plus sign, or begin the country's own prefix, such as Australia's 0011.
+  const readings = [text.replace(/^00/, '+'), text].flatMap(
+    (reading) =>
+      parsePhoneNumberFromString(reading, { defaultCountry: country, extract: false }) ?? []
+  )
+  const best =
+    readings.find((reading) => reading.isValid()) ??
+    readings.find((reading) => reading.isPossible())
+  if (best) return best.number
   const international = `+${parseDigits(text)}`
   return text.startsWith('+') && ANONYMOUS_NUMBER.test(international) ? international : null
 }

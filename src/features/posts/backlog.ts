@@ -3,6 +3,7 @@ import { SECOND_MS } from '@/utils/duration'
 
 import { getDemand } from './demand'
 import type { Fetcher } from './fetcher'
+import { rewindCursor } from './rewind'
 import type { SyncContext } from './syncContext'
 import { getPostKey, type BacklogSkip } from './types'
 
@@ -29,14 +30,15 @@ export function skipBacklog(context: BacklogContext, chatId: number): BacklogSki
 
   function undo(): void {
     posts.batch(() => {
-      // Posts that were evicted meanwhile are fetched again.
-      const firstEvicted = skippedPosts.find((post) => !posts.get(getPostKey(post)))
-      const restoredCursor = firstEvicted ? firstEvicted.messageId - 1 : cursor
-      const wasMoved = restoredCursor < Math.max(cursor, topMessageId)
-      if (wasMoved) cursors.update(chatId, { cursor: restoredCursor })
+      if (topMessageId > cursor) {
+        const rewind = { cursor, fetchedAfter: topMessageId, unplayedPosts: [] }
+        cursors.update(chatId, rewindCursor(cursors.get(chatId), rewind))
+      }
       for (const key of skippedPosts.map(getPostKey)) {
         if (posts.get(key)?.status === 'skipped') posts.update(key, { status: 'queued' })
       }
+      // Other posts may have evicted these. The queue then exceeds the limit until it drains.
+      posts.add(skippedPosts)
     })
     fetcher.refetch()
   }

@@ -1,5 +1,6 @@
 import type { Source } from '@/features/sources/types'
 
+import { rewindCursor } from './rewind'
 import type { SyncContext } from './syncContext'
 import { getPostKey, type CachedMessage } from './types'
 
@@ -30,10 +31,12 @@ export function startCacheMaintenance(context: SyncContext): void {
   /** The cursor moves back, so that selecting the chat again fetches the same posts. */
   function removeDeselectedPosts(chatId: number): void {
     const unplayedPosts = listUnplayedPosts(chatId)
+    if (unplayedPosts.length === 0) return
+    const position = cursors.get(chatId)
     const cursor = unplayedPosts
       .filter(({ status }) => status === 'queued')
-      .reduce((min, post) => Math.min(min, post.messageId - 1), cursors.get(chatId).cursor)
-    cursors.update(chatId, { cursor })
+      .reduce((min, post) => Math.min(min, post.messageId - 1), position.cursor)
+    cursors.update(chatId, rewindCursor(position, { cursor, fetchedAfter: cursor, unplayedPosts }))
     posts.remove(unplayedPosts.map(getPostKey), 'deselected')
   }
 

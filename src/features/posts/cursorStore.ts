@@ -14,6 +14,13 @@ const chatPositionSchema = z.object({
   readMessageId: z.int(),
   /** The `getEditRevision` at which the cached posts were last known to be current. */
   editRevision: z.int().nullable(),
+  /** Set while the cursor is behind posts that were already fetched; see `rewind.ts`. */
+  rewind: z
+    .object({
+      fetchedRanges: z.array(z.object({ afterCursor: z.int(), cursor: z.int() })),
+      unplayedIds: z.array(z.int()),
+    })
+    .optional(),
 })
 
 export type ChatPosition = z.infer<typeof chatPositionSchema>

@@ -1,7 +1,8 @@
-import type { PostNewFrame } from '@/api/generated'
+import type { Post, PostNewFrame } from '@/api/generated'
 
 import { getCacheSpace } from './demand'
 import { isExpired } from './expiry'
+import { advanceCursor, selectUnfetchedPosts } from './rewind'
 import type { SyncContext } from './syncContext'
 
 export type PostPage = Omit<PostNewFrame, 'type'>
@@ -13,21 +14,30 @@ export type PostPage = Omit<PostNewFrame, 'type'>
 export function storePage(context: SyncContext, page: PostPage): boolean {
   const { cursors, platform, posts } = context
   const { chatId } = page
-  const { cursor, topMessageId } = cursors.get(chatId)
+  const position = cursors.get(chatId)
+  const { cursor, topMessageId } = position
   if (page.cursor <= cursor) return true
   const minTopMessageId = page.cursor + (page.hasMore ? 1 : 0)
   cursors.update(chatId, { topMessageId: Math.max(topMessageId, minTopMessageId) })
 
   const nowMs = platform.clock.getTimeMs()
-  const newPosts = page.posts.filter((post) => post.messageId > cursor && !isExpired(post, nowMs))
+  const newPosts = selectUnfetchedPosts(position, page.posts).filter(
+    (post) => !isExpired(post, nowMs)
+  )
   const { cacheLimit, freeCount } = getCacheSpace(context)
-  if (page.afterCursor > cursor || newPosts.length > freeCount) return false
+  const doesFit = newPosts.length <= freeCount || hasInterleavedAlbum(newPosts)
+  if (page.afterCursor > cursor || !doesFit) return false
 
   posts.batch(() => {
     // Older Android versions divide a very large write, so the cursor must follow its posts.
     posts.add(newPosts)
-    cursors.update(chatId, { cursor: page.cursor })
+    cursors.update(chatId, advanceCursor(position, page.cursor))
     posts.evict(cacheLimit)
   })
   return true
+}
+
+/** The server cannot end a page inside an album, so such a page can exceed its credit slightly. */
+function hasInterleavedAlbum(posts: readonly Post[]): boolean {
+  return posts.some((post, index) => post.messageId < (posts[index - 1]?.lastMessageId ?? 0))
 }

@@ -67,11 +67,18 @@ export async function loadPostStore({
 
   function remove(keys: readonly string[], cause: RemovalCause): void {
     const posts = keys.flatMap((key) => index.get(key) ?? [])
-    for (const post of posts) {
-      index.remove(post)
-      storage.remove(KEY_PREFIX + getPostKey(post))
+    if (posts.length === 0) return
+    posts.forEach(index.remove)
+    // An immediate removal would cancel the unwritten change that finished the post.
+    if (cause === 'evicted') void storage.flush().then(() => removeRecords(keys))
+    else removeRecords(keys)
+    emitChange({ type: 'removed', posts, cause })
+  }
+
+  function removeRecords(keys: readonly string[]): void {
+    for (const key of keys) {
+      if (!index.get(key)) storage.remove(KEY_PREFIX + key)
     }
-    if (posts.length > 0) emitChange({ type: 'removed', posts, cause })
   }
 
   return {

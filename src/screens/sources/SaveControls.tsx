@@ -11,8 +11,8 @@ import type { SourceChoice } from '@/features/sources/types'
 import { useAccountServices } from '@/services/ServicesContext'
 import { useIsLargeText } from '@/theme'
 
+import { TelegramSwitches } from '../modes/TelegramSwitches'
 import { BacklogOffer } from './BacklogOffer'
-import { ConsentSwitches } from './ConsentSwitches'
 
 /** In a lower window, the consent switches would leave the list too little room. */
 const INLINE_CONSENT_MIN_HEIGHT = 640
@@ -60,7 +60,7 @@ export function SaveControls({ choices, isSearching, onFinish }: SaveControlsPro
 
   return (
     <>
-      {!hasSaved && hasRoom && isChanged && <ConsentSwitches />}
+      {!hasSaved && hasRoom && isChanged && <TelegramSwitches />}
       <Button
         label={t(needsConsentSheet ? 'signIn.continue' : 'common.save')}
         isDisabled={!hasSaved && !isChanged}
@@ -71,7 +71,7 @@ export function SaveControls({ choices, isSearching, onFinish }: SaveControlsPro
         title={t('sources.consent.title')}
         onClose={closeSheet}
       >
-        <ConsentSwitches />
+        <TelegramSwitches />
         <SheetButton label={t('common.save')} onPress={saveChoices} />
       </BottomSheet>
       <BottomSheet
@@ -87,7 +87,7 @@ export function SaveControls({ choices, isSearching, onFinish }: SaveControlsPro
         onClose={closeSheet}
       >
         <AppText color="textSecondary">{t('sources.unsaved.message')}</AppText>
-        {!hasSaved && <ConsentSwitches />}
+        {!hasSaved && <TelegramSwitches />}
         <SheetButton label={t('common.save')} onPress={saveChoices} />
         <SheetButton label={t('common.discard.confirm')} variant="plain" onPress={onFinish} />
       </BottomSheet>

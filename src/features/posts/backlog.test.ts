@@ -1,0 +1,94 @@
+import { HOUR_MS, MINUTE_MS } from '@/utils/duration'
+
+import { createEnvironment, HARBOUR_LOG, startSync, TECH_DAILY } from '../../../test/startSync'
+import { UNDO_WINDOW_MS } from './backlog'
+
+const BACKLOG = { accountName: 'backlog', chatIds: [HARBOUR_LOG], cacheLimit: 100 }
+
+describe('skipBacklog', () => {
+  it('passes the posts that are not cached too, even offline', async () => {
+    const { account, clock, getQueue, server, sync } = await startSync(BACKLOG)
+    server.setOnline(false)
+
+    expect(sync.skipBacklog(HARBOUR_LOG).skippedCount).toBe(50_000)
+    account.getChat(HARBOUR_LOG).publish({ text: 'News.' })
+    server.setOnline(true)
+    await clock.advance(0)
+
+    expect(getQueue(HARBOUR_LOG)).toEqual([50_001])
+  })
+
+  it('leaves the playing post', async () => {
+    const { getQueue, posts, sync } = await startSync({ chatIds: [TECH_DAILY] })
+    posts.update(`${TECH_DAILY}:201`, { status: 'playing' })
+
+    sync.skipBacklog(TECH_DAILY)
+
+    expect(getQueue(TECH_DAILY)).toEqual([201])
+  })
+
+  it('marks the backlog as read only after the time for an undo', async () => {
+    const { account, clock, sync } = await startSync(BACKLOG)
+
+    sync.skipBacklog(HARBOUR_LOG)
+    await clock.advance(UNDO_WINDOW_MS)
+    expect(account.getChat(HARBOUR_LOG).readMessageId).toBe(0)
+    await clock.advance(MINUTE_MS)
+    expect(account.getChat(HARBOUR_LOG).readMessageId).toBe(50_000)
+  })
+
+  it('is undone with the waiting posts, and marks nothing as read', async () => {
+    const { account, clock, getQueue, sync } = await startSync(BACKLOG)
+    const { undo } = sync.skipBacklog(HARBOUR_LOG)
+    await clock.advance(UNDO_WINDOW_MS / 2)
+
+    undo()
+    await clock.advance(MINUTE_MS)
+
+    expect(getQueue(HARBOUR_LOG)).toHaveLength(100)
+    expect(sync.state.getState().waitingCounts.get(HARBOUR_LOG)).toBe(49_900)
+    expect(account.getChat(HARBOUR_LOG).readMessageId).toBe(0)
+  })
+
+  it('is undone from its first post although another backlog was waiting for room', async () => {
+    const environment = createEnvironment()
+    const chat = environment.server.getAccount('backlog').addChat({ chatId: -7, title: 'Busy' })
+    for (let count = 0; count < 200; count++) chat.publish({ text: 'News.' })
+    const { clock, getQueue, sync } = await startSync({
+      ...BACKLOG,
+      environment,
+      chatIds: [HARBOUR_LOG, -7],
+    })
+    const queue = getQueue(HARBOUR_LOG)
+    const { undo } = sync.skipBacklog(HARBOUR_LOG)
+    await clock.advance(UNDO_WINDOW_MS / 2)
+
+    undo()
+    await clock.advance(0)
+
+    expect(getQueue(HARBOUR_LOG)).toEqual(queue)
+  })
+})
+
+describe('skipPostsBefore', () => {
+  it('starts a source at the given time without fetching older posts', async () => {
+    const { clock, getQueue, listRequests, select, sync } = await startSync({
+      accountName: 'backlog',
+    })
+
+    await sync.skipPostsBefore([HARBOUR_LOG], clock.getTimeMs() - HOUR_MS)
+    await select([HARBOUR_LOG])
+
+    expect(getQueue(HARBOUR_LOG)).toHaveLength(60)
+    expect(listRequests('posts.fetch')[0]?.sources[0]?.cursor).toBe(49_940)
+  })
+
+  it('changes no source if one of them fails', async () => {
+    const { clock, getQueue, select, sync } = await startSync()
+
+    await expect(sync.skipPostsBefore([TECH_DAILY, -7], clock.getTimeMs())).rejects.toThrow()
+    await select([TECH_DAILY])
+
+    expect(getQueue(TECH_DAILY)).toHaveLength(6)
+  })
+})
