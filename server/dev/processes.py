@@ -4,8 +4,9 @@ import asyncio
 import os
 import signal
 import sys
+import time
 from collections.abc import AsyncIterator, Mapping, Sequence
-from contextlib import asynccontextmanager, suppress
+from contextlib import AbstractAsyncContextManager, asynccontextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -13,7 +14,7 @@ import httpx2
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 
-_START_TIMEOUT_SECONDS = 90
+_TIMEOUT_SECONDS = 90
 _POLL_INTERVAL_SECONDS = 0.05
 
 
@@ -29,14 +30,27 @@ class ChildProcess:
         return await self.process.wait()
 
     async def wait_until_ready(self, port: int) -> None:
-        """Wait for the readiness check, or raise with the output if the process exits."""
-        async with asyncio.timeout(_START_TIMEOUT_SECONDS), create_http_client(port) as client:
-            while self.process.returncode is None:
+        async with create_http_client(port) as client:
+            async for _ in self._poll():
                 with suppress(httpx2.TransportError):
                     if (await client.get("/health/ready")).is_success:
                         return
-                await asyncio.sleep(_POLL_INTERVAL_SECONDS)
-        raise RuntimeError(f"the server exited during start-up:\n{self.log_path.read_text()}")
+
+    async def wait_for_output(self, text: str) -> None:
+        async for _ in self._poll():
+            if text in self.log_path.read_text():
+                return
+
+    async def _poll(self) -> AsyncIterator[None]:
+        """Yield at intervals. Raise, with the output, on a timeout or when the process exits."""
+        deadline = time.monotonic() + _TIMEOUT_SECONDS
+        while self.process.returncode is None and time.monotonic() < deadline:
+            yield
+            await asyncio.sleep(_POLL_INTERVAL_SECONDS)
+        raise RuntimeError(
+            f"the process timed out or exited (status {self.process.returncode}):\n"
+            f"{self.log_path.read_text()}"
+        )
 
 
 def create_http_client(port: int) -> httpx2.AsyncClient:
@@ -44,15 +58,14 @@ def create_http_client(port: int) -> httpx2.AsyncClient:
 
 
 @asynccontextmanager
-async def run_python(
-    arguments: Sequence[str], environment: Mapping[str, str], log_path: Path
+async def run_process(
+    command: Sequence[str], environment: Mapping[str, str], log_path: Path, directory: Path
 ) -> AsyncIterator[ChildProcess]:
-    """Run Python in the server directory, with its output in `log_path`. Kill it on exit."""
+    """Run `command` in `directory`, with its output in `log_path`. Kill it on exit."""
     with log_path.open("ab") as log_file:
         process = await asyncio.create_subprocess_exec(
-            sys.executable,
-            *arguments,
-            cwd=SERVER_DIRECTORY,
+            *command,
+            cwd=directory,
             env={**os.environ, **environment},
             stdout=log_file,
             stderr=log_file,
@@ -62,3 +75,9 @@ async def run_python(
         yield child
     finally:
         await child.stop(signal.SIGKILL)
+
+
+def run_python(
+    arguments: Sequence[str], environment: Mapping[str, str], log_path: Path
+) -> AbstractAsyncContextManager[ChildProcess]:
+    return run_process([sys.executable, *arguments], environment, log_path, SERVER_DIRECTORY)

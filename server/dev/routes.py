@@ -5,14 +5,12 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, HTTPException, Request
 from pydantic import Field
-from telethon.tl import types
 
 from dev.simulator import LOGIN_CODE, Simulator
 from dev.simulator.account import Account
 from dev.simulator.chat import Chat, StoredMessage
 from dev.simulator.fixtures import ACCOUNT_FIXTURES, MessageContent
 from dev.simulator.handlers import HANDLERS
-from dev.simulator.session import PUSH_ID
 from earshot.schemas import Schema
 
 router = APIRouter(prefix="/dev/accounts", include_in_schema=False)
@@ -143,11 +141,9 @@ async def get_account_state(account: AccountDep) -> AccountState:
 
 @router.delete("/{phone}/sessions", status_code=204)
 async def revoke_sessions(account: AccountDep) -> None:
-    connections = account.connections
+    # The phone reconnects and learns of the revocation, which otherwise waits for the next poll.
+    account.drop_connections()
     account.revoke_sessions()
-    # Without this, the server would notice only at its next poll.
-    for connection in connections:
-        connection.send_packet(PUSH_ID, bytes(types.UpdatesTooLong()))
 
 
 @router.post("/{phone}/errors", status_code=204)
