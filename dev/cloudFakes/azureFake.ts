@@ -15,7 +15,11 @@ const MAX_USER_AGENT_LENGTH = 254
 const VOICES_BY_LOCALE = {
   'de-DE': { Female: ['Katja'], Male: ['Conrad'] },
   'en-GB': { Female: ['Sonia'], Male: ['Ryan'] },
-  'en-US': { Female: ['Jenny', 'Aria', 'Ava:DragonHDLatest'], Male: ['Guy'], Neutral: ['Blue'] },
+  'en-US': {
+    Female: ['Jenny', 'Aria', 'AvaMultilingual', 'Ava:DragonHDLatest'],
+    Male: ['Guy'],
+    Neutral: ['Blue'],
+  },
   'fr-FR': { Female: ['Denise'], Male: ['Henri'] },
   'ja-JP': { Female: ['Nanami'], Male: ['Keita'] },
   'ko-KR': { Female: ['SunHi'], Male: ['InJoon'] },
@@ -28,7 +32,7 @@ const VOICES = Object.entries(VOICES_BY_LOCALE).flatMap(([Locale, namesByGender]
     names.map((name) => ({
       ShortName: `${Locale}-${name}Neural`,
       DisplayName: name,
-      LocalName: name,
+      LocalName: name.replace('Multi', ' Multi'),
       Gender,
       Locale,
       SampleRateHertz: '24000',
@@ -102,7 +106,9 @@ export function handleAzureRequest(
   const voice = VOICES.find(({ ShortName }) => ShortName === synthesis?.voiceName)
   if (!synthesis || !voice) return { status: 400 }
 
-  const script = SCRIPTS_BY_LANGUAGE[voice.Locale.slice(0, 2)]
+  const script = voice.ShortName.includes('Multilingual')
+    ? /\p{L}/u
+    : SCRIPTS_BY_LANGUAGE[voice.Locale.slice(0, 2)]
   const isSpeakable = LATIN_OR_DIGIT.test(synthesis.text) || script?.test(synthesis.text)
   return {
     status: 200,

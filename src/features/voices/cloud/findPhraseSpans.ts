@@ -4,9 +4,8 @@ import { estimateSpeechMs } from '../speechTiming'
 
 /** -48 dBFS: below the softest consonant, above MP3's noise in a pause. */
 const SILENCE_AMPLITUDE = 0.004
-const WINDOW_SEC = 0.01
-/** A window's level is evident from a few of its samples, and Hermes has no JIT compiler. */
-const SAMPLES_READ_PER_WINDOW = 40
+/** Enough to tell sound from silence. Hermes has no JIT compiler, so reading all is slow. */
+const SAMPLES_READ_PER_SEC = 4000
 const MIN_PAUSE_SEC = 0.12
 const MAX_BOUNDARY_ERROR_SEC = 2
 /** A pause must be this much longer to be preferred to one that is a second nearer the estimate. */
@@ -21,19 +20,18 @@ type Samples = Pick<AudioClip, 'samples' | 'sampleRate'>
 
 /** Returns the stretches of sound, which pauses of at least `MIN_PAUSE_SEC` separate. */
 function findSounds({ samples, sampleRate }: Samples): TimeSpan[] {
-  const windowSize = Math.ceil(WINDOW_SEC * sampleRate)
-  const stride = Math.ceil(windowSize / SAMPLES_READ_PER_WINDOW)
+  const stride = Math.ceil(sampleRate / SAMPLES_READ_PER_SEC)
   const sounds: TimeSpan[] = []
+  let sound: TimeSpan | undefined
 
-  for (let start = 0; start < samples.length; start += windowSize) {
-    const end = Math.min(start + windowSize, samples.length)
-    let index = start
-    while (index < end && Math.abs(samples[index] ?? 0) < SILENCE_AMPLITUDE) index += stride
-    if (index >= end) continue
-
-    const sound = sounds.at(-1)
-    if (sound && start / sampleRate - sound.endSec < MIN_PAUSE_SEC) sound.endSec = end / sampleRate
-    else sounds.push({ startSec: start / sampleRate, endSec: end / sampleRate })
+  for (let index = 0; index < samples.length; index += stride) {
+    if (Math.abs(samples[index] ?? 0) < SILENCE_AMPLITUDE) continue
+    const timeSec = index / sampleRate
+    if (!sound || timeSec - sound.endSec >= MIN_PAUSE_SEC) {
+      sound = { startSec: timeSec, endSec: timeSec }
+      sounds.push(sound)
+    }
+    sound.endSec = Math.min(index + stride, samples.length) / sampleRate
   }
   return sounds
 }

@@ -51,7 +51,8 @@ export function playPhrases(options: Options): Sound {
       },
       onError: () => fail('playbackFailed'),
     })
-    if (phrase === phrases[0]) listener.onStart()
+    if (!playback) fail('playbackFailed')
+    else if (phrase === phrases[0]) listener.onStart()
   }
 
   function waitForAudio(phrase: Phrase): void {

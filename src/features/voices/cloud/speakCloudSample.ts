@@ -27,7 +27,8 @@ export function speakCloudSample(
       onFinish: listener.onFinish,
       onError: () => listener.onError('playbackFailed'),
     })
-    listener.onStart()
+    if (playback) listener.onStart()
+    else listener.onError('playbackFailed')
   }
 
   synthesizeAndPlay().catch((error) => {
