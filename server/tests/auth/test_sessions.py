@@ -1,7 +1,9 @@
+import gc
+import weakref
 from datetime import timedelta
 
 import pytest
-from telethon import functions
+from telethon import TelegramClient, functions
 
 from tests.support.database import execute_sql
 from tests.support.sockets import build_refusal
@@ -121,3 +123,23 @@ async def test_closing_the_socket_disconnects_from_telegram(socket, account):
     await socket.websocket.close()
 
     await wait_until(lambda: account.connection_count == 0)
+
+
+async def test_closed_socket_leaves_no_client_in_memory(start_server, account, channel):
+    server = await start_server()
+    socket = await server.connect(account)
+    await socket.watch(channel)
+    clients = weakref.WeakSet(
+        item
+        for item in gc.get_objects()
+        if type(item) is TelegramClient
+        and item.is_connected()
+        and item.session.auth_key.key == socket.telegram_session.auth_key
+    )
+    assert len(clients) == 1
+
+    await socket.websocket.close()
+    await wait_until(lambda: server.services.leases.lease_count == 0)
+
+    gc.collect()
+    assert len(clients) == 0

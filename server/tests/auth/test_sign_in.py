@@ -1,4 +1,5 @@
 import asyncio
+import os
 
 import pytest
 from telethon import functions, types
@@ -219,3 +220,18 @@ async def test_abandoned_sign_in_disconnects_and_expires(start_server, account):
 
     reply = await server.post_step("code", signInToken=token, code=LOGIN_CODE)
     assert reply == {"error": "signInExpired"}
+
+
+async def test_password_step_works_again_after_a_proof_process_dies(start_server, password_account):
+    server = await start_server()
+    token = (await server.submit_code(password_account))["signInToken"]
+    server.services.sign_in.srp._executor.submit(os._exit, 1)
+    await wait_until(lambda: server.services.sign_in.srp._executor._broken)
+
+    first, second = [
+        await server.post_step("password", signInToken=token, password="correct horse")
+        for _ in range(2)
+    ]
+
+    assert first == {"error": "serverUnavailable", "retryAfter": 1}
+    assert second["state"] == "ready"
