@@ -14,15 +14,23 @@ const entitySchema = z.object({
   url: z.string().nullable().default(null),
 })
 
+/** Also accepts a space before the time and an offset without a colon, as Python and SQL write. */
+const timeSchema = z
+  .string()
+  .overwrite((time) => time.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(
+    z.iso.datetime({
+      offset: true,
+      error: 'expected an ISO 8601 time with an offset, such as 2025-01-31T08:00:00+00:00',
+    })
+  )
+
 const lineSchema = z.object({
   chatId: z.int(),
   messageId: z.int(),
   chatTitle: z.string().default(''),
   sender: z.string().nullish(),
-  sentAt: z.iso.datetime({
-    offset: true,
-    error: 'expected an ISO 8601 time with an offset, such as 2025-01-31T08:00:00+00:00',
-  }),
+  sentAt: timeSchema,
   text: z.string(),
   entities: z.array(entitySchema).nullish(),
   media: zPost.shape.media.default(null),

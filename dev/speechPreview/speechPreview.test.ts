@@ -38,6 +38,11 @@ test('ignores entities that only style text', () => {
   expect(previewPost({ ...POST, entities })).toEqual(previewPost(POST))
 })
 
+test('accepts a time with a space and an offset without a colon', () => {
+  const line = JSON.stringify({ ...POST, sentAt: '2024-12-03 18:52:27+0300' })
+  expect(parsePosts(line, 'posts.jsonl')).toMatchObject([{ sentAt: '2024-12-03T18:52:27+03:00' }])
+})
+
 test.each([
   ['{"chatId":', 'posts.jsonl, line 3: expected one JSON object a line'],
   [JSON.stringify({ ...POST, text: 5 }), 'posts.jsonl, line 3: text: '],

@@ -13,6 +13,7 @@ import {
 } from '@/features/speech/editRules'
 import { detectLanguage, POST_SCORE_MARGIN } from '@/features/speech/language/detectLanguage'
 import { cleanTerm } from '@/features/speech/script/pronunciations'
+import { formatFailure } from '@/features/voices/formatVoice'
 import { useAccountServices, useServices } from '@/services/ServicesContext'
 
 type PronunciationFormProps = {
@@ -36,7 +37,7 @@ export function PronunciationForm({
   const { profiles } = useServices()
   const { sampleSpeaker } = useAccountServices()
   const closeSheet = useCloseSheet()
-  const [hasTestFailed, setHasTestFailed] = useState(false)
+  const [testError, setTestError] = useState<string | null>(null)
   const { control, getValues, handleSubmit, setFocus, trigger } = useForm({
     defaultValues: initialValues,
     resolver: zodResolver(createPronunciationSchema(otherPronunciations)),
@@ -47,10 +48,13 @@ export function PronunciationForm({
   async function testPronunciation(): Promise<void> {
     if (!(await trigger('spoken', { shouldFocus: true }))) return
     const text = cleanTerm(getValues('spoken'))
-    const language = detectLanguage(text, profiles.getActive().language, POST_SCORE_MARGIN)
-    setHasTestFailed(false)
+    const { engine, language: profileLanguage } = profiles.getActive()
+    const language = detectLanguage(text, profileLanguage, POST_SCORE_MARGIN)
+    setTestError(null)
     const outcome = await sampleSpeaker.speak({ text, language })
-    setHasTestFailed(outcome !== 'finished' && outcome !== 'stopped')
+    if (outcome !== 'finished' && outcome !== 'stopped') {
+      setTestError(formatFailure(t, engine, outcome))
+    }
   }
 
   function submitForm(): void {
@@ -86,7 +90,7 @@ export function PronunciationForm({
           )}
         />
       ))}
-      {hasTestFailed && <Banner tone="danger" message={t('rules.pronunciations.testFailed')} />}
+      {testError && <Banner tone="danger" message={testError} />}
       <Button
         label={t('rules.pronunciations.test')}
         variant="tonal"

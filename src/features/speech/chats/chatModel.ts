@@ -2,7 +2,11 @@ import { z } from 'zod'
 
 import type { Post } from '@/api/generated'
 
-import { detectLanguage, POST_SCORE_MARGIN } from '../language/detectLanguage'
+import {
+  detectLanguage,
+  POST_SCORE_MARGIN,
+  WEAK_EXPECTATION_FACTOR,
+} from '../language/detectLanguage'
 import { joinLines } from '../text/lines'
 import type { MappedText } from '../text/mappedText'
 import { countWords } from '../text/words'
@@ -43,7 +47,11 @@ function sampleLanguage(model: ChatModel, text: string, profileLanguage: string)
   if (!isDue || countWords(text) < MIN_SAMPLE_WORD_COUNT) return recentLanguages
   // A small margin, so that a wrong first guess cannot confirm itself.
   const expectedLanguage = getUsualLanguage(model) ?? profileLanguage
-  const language = detectLanguage(text, expectedLanguage, POST_SCORE_MARGIN / 4)
+  const language = detectLanguage(
+    text,
+    expectedLanguage,
+    POST_SCORE_MARGIN * WEAK_EXPECTATION_FACTOR
+  )
   return [...recentLanguages, language].slice(-LANGUAGE_SAMPLE_COUNT)
 }
 

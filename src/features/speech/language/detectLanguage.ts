@@ -1,6 +1,5 @@
 import { getBaseLanguage } from '@/i18n/locale'
 
-import { countWords } from '../text/words'
 import { lacksLettersOf, scoreLanguages } from './scoreLanguages'
 import {
   findMainScript,
@@ -15,13 +14,24 @@ import {
 export const POST_SCORE_MARGIN = 300
 /** A change of voice inside a post needs about a sentence of evidence. */
 export const PARAGRAPH_SCORE_MARGIN = 700
+/** Scales a margin when the expected language is only a guess. */
+export const WEAK_EXPECTATION_FACTOR = 0.25
 
 const SAMPLE_LENGTH = 600
+const MIN_SCORED_LENGTH = 6
 const KANA = /[\u3041-\u30FA]/g
 const MIN_KANA_SHARE = 0.1
 /** Japanese headlines can be all kanji, but not longer texts. */
 const MAX_KANJI_ONLY_LENGTH = 16
-const MIN_LATIN_WORD_COUNT = 3
+const MIN_EVIDENCE_SHARE = 0.3
+const MAX_NAME_WORD_COUNT = 6
+const MAX_NAME_PLAIN_WORD_COUNT = 2
+
+/** Counts the words that are not names, which say little about the language around them. */
+function countPlainWords(words: readonly string[]): number {
+  // The first word has a capital in any case, so it follows the second.
+  return words.filter((word, index) => !isCapitalized(index === 0 ? (words[1] ?? '') : word)).length
+}
 
 function selectChineseOrJapanese(text: string, expectedLanguage: string): string {
   if ((text.match(KANA)?.length ?? 0) >= text.length * MIN_KANA_SHARE) return 'ja'
@@ -39,22 +49,23 @@ function selectLanguage(
   if (script.languages.length === 1) return commonLanguage
 
   const isScriptExpected = isWrittenIn(expectedLanguage, script)
+  if (isScriptExpected && text.length < MIN_SCORED_LENGTH) return expectedLanguage
   const scores = [...scoreLanguages(text)].filter(([language]) => isWrittenIn(language, script))
   const [bestLanguage, bestScore] = scores[0] ?? [commonLanguage, 0]
   const defaultLanguage = isScriptExpected ? expectedLanguage : commonLanguage
   if (lacksLettersOf(defaultLanguage, text)) return bestLanguage
 
-  // Names say little about the language around them.
-  const nameCount = words.slice(1).filter(isCapitalized).length
-  const evidenceShare = Math.max(0.5, 1 - nameCount / words.length)
+  const plainWordCount = countPlainWords(words)
+  const evidenceShare = Math.max(MIN_EVIDENCE_SHARE, plainWordCount / words.length)
   const defaultScore = scores.find(([language]) => language === defaultLanguage)?.[1] ?? 0
-  const isClear = (bestScore - defaultScore) * evidenceShare > scoreMargin
-  if (isClear) return bestLanguage
+  const lead = (bestScore - defaultScore) * evidenceShare
   // Every voice can read a few Latin words, such as a product name.
-  const isLatinName = script === LATIN && words.length - nameCount < MIN_LATIN_WORD_COUNT
-  return isLatinName && countWords(text) <= 2 * MIN_LATIN_WORD_COUNT
-    ? expectedLanguage
-    : defaultLanguage
+  const isLatinName =
+    script === LATIN &&
+    plainWordCount <= MAX_NAME_PLAIN_WORD_COUNT &&
+    words.length <= MAX_NAME_WORD_COUNT
+  if (isScriptExpected || isLatinName) return lead > scoreMargin ? bestLanguage : expectedLanguage
+  return lead > scoreMargin * WEAK_EXPECTATION_FACTOR ? bestLanguage : commonLanguage
 }
 
 /**

@@ -34,14 +34,14 @@ const PICTOGRAPH = [
 ].join('|')
 const EMOJI = new RegExp(`(?:${PICTOGRAPH})[\\u200D\\uFE0E\\uFE0F]*`, 'gu')
 /** What a keycap leaves around its digit, and joiners that follow no letter. */
-const EMOJI_REMAINDER = /[\uFE00-\uFE0F]|\u20E3|(?<![\p{L}\p{M}])[\u200C\u200D]/gu
+const EMOJI_REMAINDER = /[\uFE00-\uFE0F]|\u20E3|[\u200C\u200D](?<![\p{L}\p{M}].)/gu
 /** Rules such as `-----`, and Markdown emphasis that was never rendered. */
 const DECORATION = /[-–—―_=*~•·#+]{3,}|(?<!\d)\*\*|__|~~|`/g
 const EXTRA_SPACE = /[^\S\n]{2,}|[^\S\n ]/g
 const SPACE_BEFORE_PUNCTUATION = /(?<=[^\s.]) (?=[,.](?:$|\s(?!\.)))/g
 
 /** Channels also use a `pre` entity to frame ordinary prose, which has none of these. */
-const CODE_SYNTAX = /[{}=\\`]|\w\(|<\/|;$|^\s*[$#>] |\s--?[a-z]|\w_\w/m
+const CODE_SYNTAX = /[{}=\\`]|\w\(|<\/|;$|^ *[$#>] |\s--?[a-z]|\w_\w/m
 
 function getEntityReplacement({ type }: TextEntity, entityText: string): string | null {
   if (type === 'url') return PLACEHOLDERS.link
