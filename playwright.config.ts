@@ -33,6 +33,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts', use: { deviceScaleFactor: 2 } },
+    { name: 'bench', testDir: 'bench/app', testMatch: '*.bench.ts', timeout: 600_000 },
   ],
   webServer: [
     {
