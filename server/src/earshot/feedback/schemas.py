@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, StringConstraints
+from pydantic import AfterValidator, EmailStr, Field, StringConstraints
 
 from earshot.schemas import Schema
 
@@ -12,10 +12,6 @@ def _replace_null_characters(text: str) -> str:
     return text.replace("\0", "\ufffd")
 
 
-def _convert_blank_to_none(value: object) -> object:
-    return None if isinstance(value, str) and not value.strip() else value
-
-
 Text = Annotated[
     str,
     StringConstraints(strip_whitespace=True, min_length=1),
@@ -25,5 +21,5 @@ Text = Annotated[
 
 class FeedbackRequest(Schema):
     message: Annotated[Text, Field(max_length=MAX_MESSAGE_LENGTH, repr=False)]
-    reply_to: Annotated[EmailStr | None, BeforeValidator(_convert_blank_to_none), Field(repr=False)]
+    reply_to: Annotated[EmailStr | None, Field(repr=False)]
     app_version: Annotated[Text, Field(max_length=64)]
