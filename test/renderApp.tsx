@@ -6,6 +6,12 @@ import type { TestApp } from './startApp'
 
 /** Renders the whole app on services from startApp.ts. */
 export async function renderApp({ services, clock }: Pick<TestApp, 'services' | 'clock'>) {
+  // The timers that collect unused queries would keep Jest alive for five minutes.
+  const { queries, mutations } = services.queryClient.getDefaultOptions()
+  services.queryClient.setDefaultOptions({
+    queries: { ...queries, gcTime: Infinity },
+    mutations: { ...mutations, gcTime: Infinity },
+  })
   await render(<App services={services} />)
   const user = userEvent.setup()
 

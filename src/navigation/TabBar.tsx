@@ -7,7 +7,7 @@ import RadioTower from 'lucide-react-native/icons/radio-tower'
 import Settings from 'lucide-react-native/icons/settings'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { Platform, useWindowDimensions, View, type ViewProps } from 'react-native'
 import { useStore } from 'zustand'
 
 import { AppText, Icon, Touchable } from '@/components'
@@ -26,6 +26,10 @@ const TAB_ICONS: Record<TabName, LucideIcon> = {
   Stats: ChartNoAxesColumn,
   Settings,
 }
+
+/** iOS has no trait for `tablist`; VoiceOver says "tab, 1 of 5" only inside a `tabbar`. */
+const TAB_LIST_ROLE: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' }
 
 const LABEL_FONT_SIZE = 11
 /** The bar's width at which the longest labels fit at `LABEL_FONT_SIZE`. */
@@ -54,7 +58,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         ]}
       >
         <ChatTheme chatId={chatId}>
-          <View role="tablist" style={styles.tabs}>
+          <View {...TAB_LIST_ROLE} style={styles.tabs}>
             {state.routes.map((route, index) => (
               <TabButton
                 key={route.key}

@@ -22,7 +22,7 @@ export const HistoryRow = memo(function HistoryRow({ entry }: HistoryRowProps): 
   const { t } = useTranslation()
   const { formatTime, formatTimer, formatSpokenTimer } = useFormatter()
   const isLargeText = useIsLargeText()
-  const { replayPost, openInTelegram } = useEntryActions(entry)
+  const { isFetching, replayPost, openInTelegram } = useEntryActions(entry)
 
   const isHeard = entry.status === 'heard'
   const status = t(`history.status.${entry.status}`)
@@ -48,6 +48,8 @@ export const HistoryRow = memo(function HistoryRow({ entry }: HistoryRowProps): 
       spokenLabel={spokenParts.filter(Boolean).join(', ')}
       hint={t('history.replayHint')}
       onPress={replayPost}
+      isBusy={isFetching}
+      value={isFetching ? t('common.loading') : undefined}
       button={
         openInTelegram && {
           label: t('history.openInTelegram'),
