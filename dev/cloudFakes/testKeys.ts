@@ -3,6 +3,11 @@ export const GOOGLE_TEST_KEY = 'google-test-key'
 export const AZURE_TEST_KEY = 'azure-test-key'
 export const AZURE_TEST_REGION = 'westeurope'
 
+export const TEST_CREDENTIALS = {
+  cloudA: { apiKey: GOOGLE_TEST_KEY, region: null },
+  cloudB: { apiKey: AZURE_TEST_KEY, region: AZURE_TEST_REGION },
+}
+
 /** Each of these keys gets one of Google's errors. */
 export const GOOGLE_FAILING_KEYS = {
   wrongType: 'google-wrong-type',
