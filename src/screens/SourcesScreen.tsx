@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { useAnimatedRef } from 'react-native-reanimated'
 import { shallow } from 'zustand/vanilla/shallow'
 
-import { Chip, Screen } from '@/components'
+import { Button, Screen } from '@/components'
 import { listChoices, regroupDraft } from '@/features/sources/selectionDraft'
 
 import { EmptyListing } from './sources/ListingStates'
@@ -54,7 +54,12 @@ export function SourcesScreen(): ReactElement {
       action={
         !isGrouped &&
         draft.selectedIds.length > 1 && (
-          <Chip label={t('sources.reorder')} icon={ArrowUpDown} onPress={showPlayOrder} />
+          <Button
+            label={t('sources.reorder')}
+            variant="text"
+            icon={ArrowUpDown}
+            onPress={showPlayOrder}
+          />
         )
       }
       footer={

@@ -1,21 +1,26 @@
-import { useNavigation } from '@react-navigation/native'
-import { useEffect, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { AppText, BottomSheet, Button, useCloseSheet } from '@/components'
+import { AppText, BottomSheet, Button, SectionHeader, useCloseSheet } from '@/components'
 import { listLargeBacklogs } from '@/features/sources/largeBacklogs'
 import { hasChanges } from '@/features/sources/selectionDraft'
 import type { SourceChoice } from '@/features/sources/types'
 import { useAccountServices } from '@/services/ServicesContext'
-import { useIsLargeText } from '@/theme'
+import { createThemedStyles, SPACING, useIsLargeText } from '@/theme'
 
 import { TelegramSwitches } from '../modes/TelegramSwitches'
 import { BacklogOffer } from './BacklogOffer'
+import { useLeaveGuard, type TabName } from './useLeaveGuard'
 
 /** In a lower window, the consent switches would leave the list too little room. */
-const INLINE_CONSENT_MIN_HEIGHT = 640
+const INLINE_CONSENT_MIN_HEIGHT = 700
+
+interface SaveStep {
+  sheet: 'consent' | 'backlog' | 'unsaved'
+  nextTab: TabName
+}
 
 type SaveControlsProps = {
   choices: readonly SourceChoice[]
@@ -28,68 +33,82 @@ type SaveControlsProps = {
 /** The Save button with the steps around it: consent, the backlog offer and unsaved changes. */
 export function SaveControls({ choices, isSearching, onFinish }: SaveControlsProps): ReactElement {
   const { t } = useTranslation()
-  const navigation = useNavigation()
+  const styles = useStyles()
   const { sources } = useAccountServices()
   const { selected, hasSaved } = useStore(sources.state)
   const { height } = useWindowDimensions()
   const isLargeText = useIsLargeText()
-  const [openSheet, setOpenSheet] = useState<'consent' | 'backlog' | 'unsaved' | null>(null)
-  const closeSheet = (): void => setOpenSheet(null)
+  const [step, setStep] = useState<SaveStep | null>(null)
+  const closeSheet = (): void => setStep(null)
+  const destination = step?.nextTab ?? 'Player'
   const isChanged = hasChanges(choices, selected)
   const backlogs = listLargeBacklogs(choices, sources)
   const hasRoom = height >= INLINE_CONSENT_MIN_HEIGHT && !isLargeText && !isSearching
   const needsConsentSheet = !hasSaved && !hasRoom
 
-  useEffect(() => {
-    return navigation.addListener('blur', () => {
-      // Save changes the store and navigates before this component renders again.
-      if (hasChanges(choices, sources.state.getState().selected)) setOpenSheet('unsaved')
-    })
-  }, [choices, navigation, sources])
+  const leaveTo = useLeaveGuard(isChanged, (tab) => setStep({ sheet: 'unsaved', nextTab: tab }))
 
-  function commitChoices(): void {
-    sources.save(choices)
+  function finishEditing(nextTab: TabName): void {
     onFinish()
-    if (navigation.isFocused()) navigation.navigate('Tabs', { screen: 'Player' })
+    leaveTo(nextTab)
   }
 
-  function saveChoices(): void {
-    if (backlogs.length > 0) setOpenSheet('backlog')
-    else commitChoices()
+  function commitChoices(nextTab: TabName): void {
+    sources.save(choices)
+    finishEditing(nextTab)
+  }
+
+  function saveChoices(nextTab: TabName): void {
+    if (backlogs.length > 0) setStep({ sheet: 'backlog', nextTab })
+    else commitChoices(nextTab)
+  }
+
+  function startSave(): void {
+    if (needsConsentSheet) setStep({ sheet: 'consent', nextTab: 'Player' })
+    else saveChoices('Player')
   }
 
   return (
     <>
-      {!hasSaved && hasRoom && isChanged && <TelegramSwitches />}
+      {!hasSaved && hasRoom && isChanged && (
+        <View style={styles.consent}>
+          <SectionHeader title={t('sources.consent.title')} />
+          <TelegramSwitches />
+        </View>
+      )}
       <Button
         label={t(needsConsentSheet ? 'signIn.continue' : 'common.save')}
         isDisabled={!hasSaved && !isChanged}
-        onPress={needsConsentSheet ? () => setOpenSheet('consent') : saveChoices}
+        onPress={startSave}
       />
       <BottomSheet
-        isVisible={openSheet === 'consent'}
+        isVisible={step?.sheet === 'consent'}
         title={t('sources.consent.title')}
         onClose={closeSheet}
       >
         <TelegramSwitches />
-        <SheetButton label={t('common.save')} onPress={saveChoices} />
+        <SheetButton label={t('common.save')} onPress={() => saveChoices(destination)} />
       </BottomSheet>
       <BottomSheet
-        isVisible={openSheet === 'backlog'}
+        isVisible={step?.sheet === 'backlog'}
         title={t('sources.backlog.title')}
         onClose={closeSheet}
       >
-        <BacklogOffer backlogs={backlogs} onDone={commitChoices} />
+        <BacklogOffer backlogs={backlogs} onDone={() => commitChoices(destination)} />
       </BottomSheet>
       <BottomSheet
-        isVisible={openSheet === 'unsaved'}
+        isVisible={step?.sheet === 'unsaved'}
         title={t('sources.unsaved.title')}
         onClose={closeSheet}
       >
         <AppText color="textSecondary">{t('sources.unsaved.message')}</AppText>
         {!hasSaved && <TelegramSwitches />}
-        <SheetButton label={t('common.save')} onPress={saveChoices} />
-        <SheetButton label={t('common.discard.confirm')} variant="plain" onPress={onFinish} />
+        <SheetButton label={t('common.save')} onPress={() => saveChoices(destination)} />
+        <SheetButton
+          label={t('common.discard.confirm')}
+          variant="plain"
+          onPress={() => finishEditing(destination)}
+        />
       </BottomSheet>
     </>
   )
@@ -101,3 +120,14 @@ function SheetButton({ onPress, ...buttonProps }: SheetButtonProps): ReactElemen
   const closeSheet = useCloseSheet()
   return <Button {...buttonProps} onPress={() => closeSheet(onPress)} />
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  // The negative margins cancel the footer's padding, so that the divider spans the screen.
+  consent: {
+    borderColor: colors.border,
+    borderTopWidth: 1,
+    marginHorizontal: -SPACING.lg,
+    marginTop: -SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
+}))

@@ -58,9 +58,8 @@ export const SourceRow = memo(function SourceRow(props: SourceRowProps): ReactEl
         spokenLabel={[title, kind, unread, spokenPosition].filter(Boolean).join(', ')}
         subtitle={
           <>
-            {position && !isDraggable ? position + SEPARATOR : null}
             <AppText variant="caption" color={source.isAvailable ? 'textSecondary' : 'warning'}>
-              {kind}
+              {position && source.isAvailable && !isDraggable ? position : kind}
             </AppText>
             {unread && SEPARATOR}
             <AppText variant="caption" weight="semiBold" color="primaryText">

@@ -62,7 +62,7 @@ export function SourceSheets({ openSheet, draft, editor }: SourceSheetsProps): R
             onPress: () => editor.openSheet(chatId, 'language'),
           },
           {
-            label: t('sources.autoReact.title'),
+            label: t('modes.autoReact'),
             icon: ThumbsUp,
             value: reactionOptions.find((option) => option.value === autoReact)?.label,
             onPress: () => editor.openSheet(chatId, 'autoReact'),
@@ -81,7 +81,7 @@ export function SourceSheets({ openSheet, draft, editor }: SourceSheetsProps): R
       />
       <OptionSheet
         isVisible={openSheet?.sheet === 'autoReact'}
-        title={t('sources.autoReact.title')}
+        title={t('modes.autoReact')}
         onClose={editor.closeSheet}
         options={reactionOptions}
         value={autoReact}

@@ -1,0 +1,86 @@
+import type { AppDriver } from './support/appDriver'
+import { expect, test } from './support/fixtures'
+import { getSourceSwitch } from './support/signIn'
+
+function getSavedTitles(app: AppDriver) {
+  return app.evaluate(({ account }) =>
+    account.sources.state.getState().selected.map(({ title }) => title)
+  )
+}
+
+function getQueuedCount(app: AppDriver) {
+  return app.evaluate(({ account }) => account.posts.state.getState().queuedCount)
+}
+
+test('dragging a handle changes the play order', async ({ app, page }) => {
+  await app.openWithSources(['World Briefing', 'Tech Daily', 'Running Club'])
+  await app.openTab('Sources')
+  await page.getByTestId('dragHandle:Running Club').hover()
+  const target = (await page.getByTestId('dragHandle:World Briefing').boundingBox())!
+
+  await page.mouse.down()
+  await page.mouse.move(target.x + target.width / 2, target.y + 10, { steps: 30 })
+  await expect
+    .poll(async () => (await getSourceSwitch(app, 'World Briefing').boundingBox())!.y)
+    .toBeGreaterThan(target.y + target.height / 2)
+  await page.mouse.up()
+  await expect(getSourceSwitch(app, 'Running Club')).toHaveAccessibleName(/number 1 /)
+  await app.getButton('Save').click()
+
+  expect(await getSavedTitles(app)).toEqual(['Running Club', 'World Briefing', 'Tech Daily'])
+})
+
+test('a toggled row keeps the focus', async ({ app, page }) => {
+  await app.openSignedIn()
+  const row = getSourceSwitch(app, 'Tech Daily')
+  await row.focus()
+
+  await page.keyboard.press('Enter')
+
+  await expect(row).toBeChecked()
+  await expect(row).toBeFocused()
+})
+
+test('one of 1,000 chats can be found, selected and fetched', async ({ app, page }) => {
+  await app.openSignedIn({ fixture: 'manyChats' })
+
+  await page.getByRole('searchbox').fill('bulletin 987')
+  await getSourceSwitch(app, 'District Bulletin 987').click()
+  await app.getButton('Clear search').click()
+  await app.getButton('Save').click()
+
+  await expect.poll(() => getQueuedCount(app)).toBe(3)
+})
+
+test('300 selected chats mount only a few screens of rows', async ({ app, page }) => {
+  const titles = Array.from({ length: 300 }, (_, index) => `District Bulletin ${index + 1}`)
+  await app.openWithSources(titles, { fixture: 'manyChats' })
+
+  await app.openTab('Sources')
+
+  await expect(page.getByText('Play order · 300')).toBeVisible()
+  expect(await page.getByRole('switch').count()).toBeLessThan(60)
+})
+
+test('a backlog of 50,000 posts fills the cache and no more', async ({ app }) => {
+  await app.openSignedIn({ fixture: 'backlog' })
+  await getSourceSwitch(app, 'Harbour Log 1').click()
+  await app.getButton('Save').click()
+
+  await app.getButton('Play everything').click()
+
+  await expect.poll(() => getQueuedCount(app)).toBe(1000)
+  expect(await app.evaluate(({ account }) => account.posts.listAll()[0]?.messageId)).toBe(1)
+})
+
+test('a large backlog can start from the last day', async ({ app }) => {
+  await app.openSignedIn({ fixture: 'backlog' })
+  await getSourceSwitch(app, 'Harbour Log 1').click()
+  await app.getButton('Save').click()
+
+  await app.getButton('Start from the last day').click()
+
+  await expect.poll(() => getQueuedCount(app)).toBeGreaterThan(0)
+  const sentAt = await app.evaluate(({ account }) => account.posts.listAll()[0]!.sentAt)
+  expect((Date.now() - Date.parse(sentAt)) / 3_600_000).toBeCloseTo(24, 0)
+})
