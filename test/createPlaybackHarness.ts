@@ -6,7 +6,12 @@ import type { FinishedPost } from '@/features/history/types'
 import { createPlaybackServices } from '@/features/playback/createPlaybackServices'
 import { isSpeechActive } from '@/features/playback/types'
 import { loadPostStore } from '@/features/posts/postStore'
-import { getPostKey, type CachedMessage, type RemovalCause } from '@/features/posts/types'
+import {
+  getPostKey,
+  type CachedMessage,
+  type RemovalCause,
+  type SyncState,
+} from '@/features/posts/types'
 import type { ReactionSettlement } from '@/features/reactions/types'
 import type { Source } from '@/features/sources/types'
 import { createSpeechServices } from '@/features/speech/createSpeechServices'
@@ -60,6 +65,13 @@ function createServerFakes() {
       state: sourcesState,
       get: (chatId: number) => SOURCES[-chatId - 1],
       update() {},
+    },
+    sync: {
+      state: createStore<SyncState>(() => ({
+        isFetching: false,
+        waitingCounts: new Map(),
+        errorCode: null,
+      })),
     },
     avatars: { getUri: ({ chatId }: Source) => Promise.resolve(`file:///avatars/${-chatId}`) },
     outbox: {

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native'
 import RadioTower from 'lucide-react-native/icons/radio-tower'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 
 import { EmptyState, Screen } from '@/components'
 import { useAccountServices } from '@/services/ServicesContext'
-import { ChatTheme } from '@/theme'
+import { ChatTheme, SPACING } from '@/theme'
 
 import { CaughtUp } from './player/CaughtUp'
 import { LoadedPost } from './player/LoadedPost'
@@ -21,14 +22,14 @@ export function PlayerScreen(): ReactElement {
   const navigation = useNavigation()
   const { sources, sync } = useAccountServices()
   const post = usePlayerState((state) => state.post)
-  const isIdle = usePlayerState(({ status }) => status === 'idle')
+  const status = usePlayerState((state) => state.status)
   const hasSources = useStore(sources.state, ({ selected }) => selected.length > 0)
   const isFetching = useStore(sync.state, (state) => state.isFetching)
   const [lastChatId, setLastChatId] = useState(post?.chatId ?? null)
   if (post && post.chatId !== lastChatId) setLastChatId(post.chatId)
   const title = t('common.tabs.Player')
 
-  if (!post && isIdle && !hasSources) {
+  if (!post && status === 'idle' && !hasSources) {
     return (
       <Screen title={title}>
         <EmptyState
@@ -46,14 +47,14 @@ export function PlayerScreen(): ReactElement {
   }
 
   // The controls keep their position in the tree, so that focus survives the end of the queue.
-  const isLoading = !post && isIdle && isFetching
+  const isLoading = !post && isFetching && (status === 'idle' || status === 'preparing')
   const isCaughtUp = !post && !isLoading
   return (
     <ChatTheme chatId={post?.chatId ?? null}>
       <Screen
         isScrollable={false}
         title={isCaughtUp ? title : undefined}
-        action={<QueueButton />}
+        action={<QueueButton style={styles.queueButton} />}
         backdrop={<TintBackdrop isTinted={post !== null} />}
       >
         <PlayerFrame post={post}>
@@ -65,3 +66,7 @@ export function PlayerScreen(): ReactElement {
     </ChatTheme>
   )
 }
+
+const styles = StyleSheet.create({
+  queueButton: { marginRight: SPACING.sm },
+})

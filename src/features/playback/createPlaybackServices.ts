@@ -6,7 +6,7 @@ import { createSleepTimer, type SleepTimer } from '@/features/modes/sleepTimer'
 import type { SampleSpeaker } from '@/features/voices/createSampleSpeaker'
 
 import { createAudioSession, type AudioSessionDependencies } from './audioSession'
-import { createPlayer } from './createPlayer'
+import { createPlayer, type PlayerDependencies } from './createPlayer'
 import { handleMediaEvent } from './mediaEvents'
 import { createNarrator, type NarratorDependencies } from './narrator'
 import { createPlaylist, type PlaylistDependencies } from './playlist'
@@ -25,6 +25,7 @@ export interface PlaybackServices {
 
 type Dependencies = AudioSessionDependencies &
   NarratorDependencies &
+  PlayerDependencies &
   PlaylistDependencies &
   PlayTimeDependencies &
   PostRecorderDependencies & { connection: { retain(): () => void }; sampleSpeaker: SampleSpeaker }

@@ -1,8 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla'
 
 import type { Post } from '@/api/generated'
+import type { Sync } from '@/features/posts/types'
 import type { Speaker } from '@/features/voices/types'
-import type { CancelTimer } from '@/platform/clock'
 import type { AccountContext } from '@/services/context'
 import { MINUTE_MS, SECOND_MS } from '@/utils/duration'
 import { createEmitter } from '@/utils/emitter'
@@ -23,6 +23,9 @@ import {
 
 const PREVIOUS_POST_WINDOW_MS = 3 * SECOND_MS
 const WAITING_TIMEOUT_MS = 30 * MINUTE_MS
+const FETCH_TIMEOUT_MS = 10 * SECOND_MS
+
+export type PlayerDependencies = AccountContext & { speaker: Speaker; sync: Pick<Sync, 'state'> }
 
 export interface PlayerParts {
   state: StoreApi<PlayerState>
@@ -34,21 +37,21 @@ export interface PlayerParts {
 
 /** The transport: the state machine behind every control. */
 export function createPlayer(
-  context: AccountContext & { speaker: Speaker },
+  dependencies: PlayerDependencies,
   { state, playlist, narrator, recorder, audioSession }: PlayerParts
 ): Player {
-  const { platform, i18n, modeSettings, readingRules, speaker, onClose } = context
+  const { platform, i18n, modeSettings, readingRules, speaker, sync, onClose } = dependencies
   const events = createEmitter<PlayerEvent>()
   let isChangingTrack = false
   let isPauseRequested = false
-  let cancelWaitingTimer: CancelTimer | undefined
+  let cancelWait: (() => void) | undefined
 
   const isActive = (): boolean => isSpeechActive(state.getState().status)
   const isWaiting = (): boolean => state.getState().status === 'waiting'
 
   function halt(changes: Partial<PlayerState> = {}): void {
     narrator.stop()
-    cancelWaitingTimer?.()
+    cancelWait?.()
     isPauseRequested = false
     const { post, status } = state.getState()
     const haltedStatus = post && status !== 'idle' ? 'paused' : 'idle'
@@ -61,7 +64,7 @@ export function createPlayer(
 
   function waitForPosts(): void {
     if (isPauseRequested || modeSettings.getState().mode === 'batch') return stop()
-    cancelWaitingTimer = platform.clock.setTimer(stop, WAITING_TIMEOUT_MS)
+    cancelWait = platform.clock.setTimer(stop, WAITING_TIMEOUT_MS)
     state.setState({ status: 'waiting' })
   }
 
@@ -75,7 +78,7 @@ export function createPlayer(
 
   function speak(): void {
     if (isPauseRequested) return pause()
-    cancelWaitingTimer?.()
+    cancelWait?.()
     state.setState({ status: 'preparing', error: null })
     if (audioSession.isRunning()) startNarration()
     else void audioSession.activate().then(handleActivation)
@@ -83,7 +86,24 @@ export function createPlayer(
 
   function startNarration(): void {
     if (playlist.getTrack()) narrator.speakTrack(trackListener)
-    else narrator.speakMessage(i18n.t('player.caughtUp'), caughtUpListener)
+    else if (sync.state.getState().isFetching) waitForFetch()
+    else announceCaughtUp()
+  }
+
+  function announceCaughtUp(): void {
+    cancelWait?.()
+    narrator.speakMessage(i18n.t('player.caughtUp'), caughtUpListener)
+  }
+
+  /** An empty queue is not yet "caught up" while posts may be about to arrive. */
+  function waitForFetch(): void {
+    cancelWait?.()
+    const cancelTimer = platform.clock.setTimer(announceCaughtUp, FETCH_TIMEOUT_MS)
+    const unsubscribe = sync.state.subscribe(({ isFetching }) => isFetching || announceCaughtUp())
+    cancelWait = () => {
+      cancelTimer()
+      unsubscribe()
+    }
   }
 
   /** Several commands can await one activation; only the state at its end counts. */

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@/utils/duration'
+import { MINUTE_MS, SECOND_MS } from '@/utils/duration'
 
 import { createPlaybackHarness, getSentences } from '../../../test/createPlaybackHarness'
 
@@ -133,6 +133,25 @@ describe('all caught up', () => {
     expect(harness.speech.utterances).toMatchObject([
       { text: 'Всё прослушано', language: expect.stringMatching(/^ru/) as string },
     ])
+  })
+
+  test('is not said while a fetch may still bring posts', async () => {
+    const harness = await createPlaybackHarness([])
+    harness.sync.state.setState({ isFetching: true })
+    harness.player.play()
+    await harness.clock.advance(5 * SECOND_MS)
+    harness.addPosts(11)
+    harness.sync.state.setState({ isFetching: false })
+    await harness.playToEnd()
+    expect(harness.listSpokenTexts()).toEqual(['Ana', ...getSentences(11), 'All caught up'])
+  })
+
+  test('is said after 10 seconds if the fetch has not ended', async () => {
+    const harness = await createPlaybackHarness([])
+    harness.sync.state.setState({ isFetching: true })
+    harness.player.play()
+    await harness.clock.advance(11 * SECOND_MS)
+    expect(harness.listSpokenTexts()).toEqual(['All caught up'])
   })
 
   test('Continuous mode keeps the output running while the lock screen shows Play', async () => {

@@ -14,12 +14,16 @@ import { SPACING } from '@/theme'
 
 import { usePlayerState } from './usePlayerState'
 
-function OfflineBanner(): ReactElement | null {
+function ConnectionBanner(): ReactElement | null {
   const { t } = useTranslation()
-  const { connection, posts } = useAccountServices()
+  const { connection, posts, sync } = useAccountServices()
   const isOffline = useStore(connection.state, ({ status }) => status === 'offline')
   const count = useStore(posts.state, (state) => state.queuedCount)
-  if (!isOffline) return null
+  const errorCode = useStore(sync.state, (state) => state.errorCode)
+  if (!isOffline) {
+    const messageKey = errorCode === 'floodWait' ? 'player.fetchDelayed' : 'player.fetchFailed'
+    return errorCode && <Banner tone="warning" message={t(messageKey)} />
+  }
 
   return (
     <Banner
@@ -65,7 +69,7 @@ function BatteryNotice(): ReactElement | null {
 
   return (
     <Banner
-      tone="info"
+      tone="warning"
       icon={BatteryWarning}
       message={t('player.battery.message')}
       action={{ label: t('player.battery.action'), onPress: openSettings }}
@@ -79,7 +83,7 @@ export function PlayerBanners(): ReactElement {
     <View style={styles.banners}>
       <ErrorBanner />
       <VoiceFallbackBanner />
-      <OfflineBanner />
+      <ConnectionBanner />
       <BatteryNotice />
     </View>
   )

@@ -61,6 +61,7 @@ export const PostParagraph = memo(function PostParagraph({
 
   return (
     <AppText
+      accessible
       variant="post"
       color="textDimmed"
       maxFontSizeMultiplier={MAX_FONT_SCALE}

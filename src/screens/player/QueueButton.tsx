@@ -2,13 +2,16 @@ import { useNavigation } from '@react-navigation/native'
 import ListMusic from 'lucide-react-native/icons/list-music'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import type { StyleProp, ViewStyle } from 'react-native'
 import { useStore } from 'zustand'
 
 import { Chip } from '@/components'
 import { useFormatter } from '@/i18n/useFormatter'
 import { useAccountServices } from '@/services/ServicesContext'
 
-export function QueueButton(): ReactElement {
+type QueueButtonProps = { style?: StyleProp<ViewStyle> }
+
+export function QueueButton({ style }: QueueButtonProps): ReactElement {
   const { t } = useTranslation()
   const { formatNumber } = useFormatter()
   const navigation = useNavigation()
@@ -20,6 +23,7 @@ export function QueueButton(): ReactElement {
       spokenLabel={t('player.queue', { count })}
       icon={ListMusic}
       onPress={() => navigation.navigate('UpNext')}
+      style={style}
     />
   )
 }

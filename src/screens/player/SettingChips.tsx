@@ -9,7 +9,7 @@ import { ScrollView, StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 
 import { Chip } from '@/components'
-import { formatRate } from '@/features/voices/formatVoice'
+import { formatRate, formatSpokenRate } from '@/features/voices/formatVoice'
 import { selectActiveProfile } from '@/features/voices/voiceProfile'
 import { SpeedSheet } from '@/screens/voices/SpeedSheet'
 import { VoiceProfileSheet } from '@/screens/voices/VoiceProfileSheet'
@@ -23,7 +23,6 @@ export function SettingChips(): ReactElement {
   const profile = useStore(profiles.state, selectActiveProfile)
   const mode = useStore(modeSettings, (settings) => settings.mode)
   const [openSheet, setOpenSheet] = useState<'profile' | 'speed' | null>(null)
-  const speed = formatRate(profile.rate, i18n.language)
   const modeName = t(`modes.${mode}.title`)
 
   return (
@@ -43,8 +42,8 @@ export function SettingChips(): ReactElement {
           style={styles.chip}
         />
         <Chip
-          label={speed}
-          spokenLabel={t('player.speed', { speed })}
+          label={formatRate(profile.rate, i18n.language)}
+          spokenLabel={t('player.speed', { speed: formatSpokenRate(t, profile.rate) })}
           icon={Gauge}
           onPress={() => setOpenSheet('speed')}
           style={styles.chip}
