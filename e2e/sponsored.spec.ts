@@ -1,6 +1,13 @@
 import type { AppDriver } from './support/appDriver'
 import { expect, test } from './support/fixtures'
-import { openSponsoredPost } from './support/speech'
+
+/** Loads the last post of a channel, after which the Player shows its sponsored message. */
+async function openSponsoredPost(app: AppDriver) {
+  await app.openWithSources(['Le Matin Éco'])
+  await app.evaluate(({ account: { player, posts } }) => {
+    while (posts.state.getState().queuedCount > 1) player.next()
+  })
+}
 
 async function getViewCount(app: AppDriver) {
   return (await app.telegram.getState()).sponsoredViewCount

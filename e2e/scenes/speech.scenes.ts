@@ -8,7 +8,6 @@ import {
   muteWords,
   openBacklog,
   openReadingRules,
-  openSponsoredPost,
   openUpNext,
 } from '../support/speech'
 import type { Scene } from './scene'
@@ -100,13 +99,6 @@ export const scenes: Scene[] = [
     async show(app) {
       await showRules(app)
       await fillPronunciation(app, 'nginx', 'engine x')
-    },
-  },
-  {
-    name: 'sponsored',
-    async show(app) {
-      await openSponsoredPost(app)
-      await app.getButton('Découvrir').scrollIntoViewIfNeeded()
     },
   },
 ]

@@ -3,14 +3,6 @@ import type { AppDriver } from './appDriver'
 /** The first post of the second chat repeats the first post of the first. */
 export const CHATS_WITH_DUPLICATE = ['City Transit Alerts', 'Riverside Neighbours']
 
-/** Loads the last post of a channel, after which the Player shows its sponsored message. */
-export async function openSponsoredPost(app: AppDriver) {
-  await app.openWithSources(['Le Matin Éco'])
-  await app.evaluate(({ account: { player, posts } }) => {
-    while (posts.state.getState().queuedCount > 1) player.next()
-  })
-}
-
 export async function openUpNext(app: AppDriver) {
   await app.getButton(/^Up next/).click()
 }

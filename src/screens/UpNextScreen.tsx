@@ -85,7 +85,7 @@ export function UpNextScreen(): ReactElement {
   }
 
   const offlineBanner = isOffline && (
-    <Banner tone="warning" icon={WifiOff} message={t('upNext.offline')} />
+    <Banner tone="warning" icon={WifiOff} message={t('upNext.offline')} style={styles.banner} />
   )
   const excludedPostsCard = excludedCount > 0 && (
     <Card style={styles.excludedPosts}>
@@ -139,5 +139,6 @@ export function UpNextScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  banner: { marginTop: SPACING.sm },
   excludedPosts: { marginTop: SPACING.lg },
 })

@@ -33,7 +33,7 @@ export function ChatHeader({ chatQueue, waitingCount }: ChatHeaderProps): ReactE
           {title}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {[summary.text, waitingText].filter(Boolean).join(' · ')}
+          {[summary.text, waitingText].filter(Boolean).join('\n')}
         </AppText>
       </View>
       <IconButton

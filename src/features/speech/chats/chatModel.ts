@@ -31,6 +31,7 @@ export const EMPTY_CHAT_MODEL: ChatModel = {
 const LANGUAGE_SAMPLE_COUNT = 5
 /** Detection is the costliest step of storing a post, so a known chat is only sampled. */
 const LANGUAGE_SAMPLE_INTERVAL = 16
+const SAMPLE_LENGTH = 200
 const MIN_SAMPLE_WORD_COUNT = 4
 
 /** Returns the chat's most frequent recent language; the latest wins a tie. */
@@ -40,11 +41,16 @@ export function getUsualLanguage({ recentLanguages }: ChatModel): string | undef
   return [...recentLanguages].reverse().sort((a, b) => countVotes(b) - countVotes(a))[0]
 }
 
-function sampleLanguage(model: ChatModel, text: string, profileLanguage: string): string[] {
+function sampleLanguage(
+  model: ChatModel,
+  lines: readonly MappedText[],
+  profileLanguage: string
+): string[] {
   const { recentLanguages, postCount } = model
   const isDue =
     recentLanguages.length < LANGUAGE_SAMPLE_COUNT || postCount % LANGUAGE_SAMPLE_INTERVAL === 0
-  if (!isDue || countWords(text) < MIN_SAMPLE_WORD_COUNT) return recentLanguages
+  const text = isDue ? joinLines(lines).slice(0, SAMPLE_LENGTH) : ''
+  if (countWords(text) < MIN_SAMPLE_WORD_COUNT) return recentLanguages
   // A small margin, so that a wrong first guess cannot confirm itself.
   const expectedLanguage = getUsualLanguage(model) ?? profileLanguage
   const language = detectLanguage(
@@ -63,7 +69,7 @@ export function learnFromPost(
 ): ChatModel {
   return {
     footers: learnFooters(model.footers, post, lines),
-    recentLanguages: sampleLanguage(model, joinLines(lines), profileLanguage),
+    recentLanguages: sampleLanguage(model, lines, profileLanguage),
     postCount: model.postCount + 1,
   }
 }

@@ -164,12 +164,12 @@ export async function applyExclusions(dependencies: Dependencies): Promise<void>
         else duplicateKeysByOriginal.delete(key)
       }
     }
-    // An update inside a larger change would write the same page many times.
-    if (change.type !== 'updated' || change.post.status !== 'excluded') duplicateIndex.save()
   }
 
   for (const post of posts.listAll()) trackDuplicate(getPostKey(post), post.originalKey)
   posts.changes.subscribe(handleChange)
+  // The state is published once after a batch of changes, in the same storage transaction.
+  posts.state.subscribe(duplicateIndex.save)
   dependencies.onClose(readingRules.subscribe(applyRules))
   dependencies.onClose(platform.system.appState.subscribe(excludeOldPosts))
   applyRules()

@@ -46,6 +46,8 @@ describe('cleaning', () => {
     ['#city_news', 'city news'],
     ['Thanks @maya_okafor', 'Thanks maya okafor'],
     ['𝗨𝗽𝗱𝗮𝘁𝗲', 'Update'],
+    ['ʙɪɢ ɴᴇᴡꜱ', 'big news'],
+    ['➖5 more days at ➖7 degrees‼️', '5 more days at −7 degrees!'],
     ['AIRPORT CLOSED UNTIL NOON, NATO SAYS', 'Airport closed until noon, NATO says'],
     ['СРОЧНО: мост закрыт', 'Срочно: мост закрыт'],
     ['Family 👨‍👩‍👧‍👦 day 👍🏽 in 🇫🇷 and 🏴󠁧󠁢󠁳󠁣󠁴󠁿 ❤️‍🔥.', 'Family day in and.'],
@@ -73,6 +75,7 @@ describe('links', () => {
   test.each([
     ['See https://example.org/a_b?c=1.', 'See link.'],
     ['See www.example.org, then go', 'See link, then go'],
+    ['See EXAMPLE.COM/NEWS', 'See link'],
     ['See bit.ly/abc (or example.com)', 'See link (or link)'],
     ['Sources: https://a.org https://b.org,\nt.me/c', 'Sources: link'],
     ['详情见https://example.cn/a，欢迎转发', '详情见 链接，欢迎转发'],
@@ -100,6 +103,10 @@ describe('sentences', () => {
     ['Die Brücke wird am 3. Oktober wieder geöffnet.|Die Busse fahren wie üblich.', ' '],
     ['هل أغلق الطريق؟|نعم، حتى المساء.', ' '],
     ['आज बारिश होगी।|कल धूप निकलेगी।', ' '],
+    ['Mưa lớn ở TP. Hồ Chí Minh.|Nhiều đường bị ngập.', ' '],
+    ['El presidente de EE. UU. llegó ayer.|¿Qué dijo?', ' '],
+    ['ხვალ წვიმაა.|ზეგ მზე იქნება.', ' '],
+    ['กรมอุตุนิยมวิทยาเตือนว่า พรุ่งนี้กรุงเทพมหานครจะมีฝนตกหนักตลอดวัน|ประชาชนควรพกร่ม', ' '],
     ['비가 옵니다.|우산을 챙기세요.', ' '],
   ])('%s', (sentences, separator) => {
     const expected = sentences.split('|')

@@ -1,8 +1,8 @@
 import type { Post } from '@/api/generated'
 
-import { expandPlaceholders } from './lineSpeech'
 import { getSpokenWords } from '../language/spokenWords'
 import { cleanText } from '../text/cleanText'
+import { expandPlaceholders } from './lineSpeech'
 
 const PREVIEW_SOURCE_LENGTH = 240
 

@@ -2,11 +2,14 @@ function toSet(...wordLists: string[]): ReadonlySet<string> {
   return new Set(wordLists.join(' ').split(' '))
 }
 
-/** Lower-case abbreviations that stand before a name, so that their full stop ends no sentence. */
+/**
+ * Abbreviations that stand before a name, so that their full stop ends no sentence. A lower-case
+ * entry also matches with a capital first letter.
+ */
 export const NAME_PREFIXES = toSet(
   'mr mrs ms dr prof st mt ft gen col lt sgt capt gov sen rep rev hon pres vs approx incl feat',
-  'mme mlle mm ste cf av bd sr sra srta dra lic ing avv dott sig hr fr bzw ca ggf vgl inkl sog',
-  'tp ts ths pgs gs bs jl ul al doç',
+  'mme mlle mm ste cf av bd sr sra srta dra lic ing avv dott sig hr fr bzw ca ggf vgl inkl sog mio mrd',
+  'TP Tp TS ThS PGS GS BS EE jl ul al doç',
   'ул пр просп пер пл наб бул пос дер обл оз им св проф акад ген тов гр дж см ср напр англ ст',
   'вул ім смт пров'
 )

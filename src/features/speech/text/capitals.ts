@@ -4,8 +4,8 @@ import { forEachMatch, replaceRanges, type MappedText, type Replacement } from '
 const ACRONYMS = new Set(
   (
     'AFP AI AP API ASEAN BRICS CEO CIA CPI CPU DOJ ECB ETF EU EUR FAA FBI FDA FED FIFA GPU IAEA ' +
-    'ICC IDF IMF IOC IPO IRGC ISIS ISS NASA NATO NBA NSA NYC NYSE OECD ONU OPEC OSCE OTAN SEC ' +
-    'UAE UAV UE UEFA UFC UK UN US USA USB USD USDT WTO II III IV VII VIII IX XX XXI ' +
+    'ICC IDF IMF IOC IPO IRGC ISIS ISS NASA NASDAQ NATO NBA NSA NYC NYSE OECD ONU OPEC OSCE OTAN SEC ' +
+    'UAE UAV UE UEFA UFC UK UN UNESCO UNHCR UNICEF UNRWA US USA USB USD USDT WTO II III IV VII VIII IX XX XXI ' +
     'АЭС БПЛА БРИКС ВОЗ ВСУ ГЭС ЕС ЗСУ ИИ МАГАТЭ МИД НАТО ОАЭ ООН ОПЕК ПВО ППО СБУ СВО СМИ США ' +
     'ФАС ЦИК ЄС'
   ).split(' ')

@@ -9,30 +9,25 @@ import {
   type Replacement,
 } from './mappedText'
 import { PLACEHOLDERS } from './placeholders'
+import { unstyleText } from './styledText'
 
 /** Control and private-use characters, unpaired surrogates, and blanks that `\s` does not match. */
 const BLANK = /[^\P{Cc}\n]|[\p{Co}\p{Cs}\u115F\u1160\u2800\u3164\uFFA0\uFFFC\uFFFD]/gu
 /** Soft hyphens, zero-width spaces, direction marks, Arabic tatweel and strike-through overlays. */
 const INVISIBLE =
   /[\u0332-\u0338]|[\u00AD\u061C\u0640\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g
-/** Mathematical, circled, squared and full-width letters, ligatures and Arabic presentation forms. */
-const STYLED_CHARACTER =
-  /[ℂℊ-ℎℐ-ℒℕℙ-ℝℤℨℬℭℯ-ℱℳℴ①-⑳Ⓐ-ⓩＡ-Ｚａ-ｚ\uFB00-\uFB06\uFB50-\uFDFB\uFE70-\uFEFC\u{1D400}-\u{1D7FF}\u{1F130}-\u{1F149}](?!\uFE0F)/gu
-
-/** Some keyboards type an accent as a separate character. */
-const DECOMPOSED_LETTER = /[^\u0300-\u036F][\u0300-\u036F\u3099\u309A]+/g
 
 const PICTOGRAPH = [
   '[#*]\\uFE0F?\\u20E3',
   // Without a variation selector, these three are text with a meaning.
   '[©®™]\\uFE0F',
   '(?![©®™])\\p{Extended_Pictographic}',
-  // Flags, skin tones and the tags of subdivision flags.
-  '[\\u{1F1E6}-\\u{1F1FF}\\u{1F3FB}-\\u{1F3FF}\\u{E0020}-\\u{E007F}]',
-  // Box drawing, geometric shapes, stars and dingbats, except the musical sharp and flat.
+  // The tags of subdivision flags.
+  '[\\u{E0020}-\\u{E007F}]',
+  // Shapes, stars, dingbats, flags and skin tones, but not the musical sharp and flat.
   '[\\u2500-\\u266C\\u2670-\\u27BF\\u2B00-\\u2BFF\\u{1F000}-\\u{1FAFF}]',
 ].join('|')
-const EMOJI = new RegExp(`(?:${PICTOGRAPH})[\\u200D\\uFE0E\\uFE0F]*`, 'gu')
+const EMOJI = new RegExp(`(?:${PICTOGRAPH})(?:\\u200D|\\uFE0E|\\uFE0F)*`, 'gu')
 /** What a keycap leaves around its digit, and joiners that follow no letter. */
 const EMOJI_REMAINDER = /[\uFE00-\uFE0F]|\u20E3|[\u200C\u200D](?<![\p{L}\p{M}].)/gu
 /** Rules such as `-----`, and Markdown emphasis that was never rendered. */
@@ -70,8 +65,7 @@ export function cleanText(text: string, entities: readonly TextEntity[] = []): M
   const source = text.replace(BLANK, (character) => ' '.repeat(character.length))
   let result = replaceRanges(createMappedText(source), listEntityReplacements(source, entities))
   result = replaceMatches(result, INVISIBLE, '')
-  result = replaceMatches(result, STYLED_CHARACTER, ([character]) => character.normalize('NFKC'))
-  result = replaceMatches(result, DECOMPOSED_LETTER, ([letter]) => letter.normalize())
+  result = unstyleText(result)
   result = replaceMatches(result, EMOJI, ' ')
   result = replaceMatches(result, EMOJI_REMAINDER, '')
   result = replaceLinks(result)

@@ -8,7 +8,8 @@ import { PLACEHOLDERS } from './placeholders'
 const TOP_LEVEL_DOMAINS = (
   'com org net edu gov info biz app dev xyz site online news media shop store tech club link ' +
   'io ai co me tv fm gg ly gl eu uk ca au nz ru su ua by kz uz kg ge az de fr ch nl dk fi cz ' +
-  'sk hu ro bg gr pt br mx ar cl tr ir il ae sa pk cn tw hk jp kr vn th sg ph za ng ke es it in'
+  'sk hu ro bg gr pt br mx ar cl tr ir il ae sa pk cn tw hk jp kr vn th sg ph za ng ke es it in ' +
+  'COM Com ORG Org RU Ru'
 ).replaceAll(' ', '|')
 
 /** A URL ends at a space, a quotation mark, a placeholder or text in a script without spaces. */
@@ -22,7 +23,7 @@ const LINK = new RegExp(
   [
     `(?:[Hh]ttps?|HTTPS?|ftp|tg)://${URL_TAIL}`,
     `${HOST_START}(?:www|WWW)\\.${URL_TAIL}`,
-    `${HOST_START}${HOST_LABELS}(?!js/)[a-z]{2,12}(?::\\d{2,5})?/${URL_TAIL}`,
+    `${HOST_START}${HOST_LABELS}(?!js/)(?:[a-z]{2,12}|${TOP_LEVEL_DOMAINS})(?::\\d{2,5})?/${URL_TAIL}`,
     `${HOST_START}${HOST_LABELS}(?:${TOP_LEVEL_DOMAINS})(?![\\w@\\u00C0-\\u024F-])(?:\\?\\w${URL_TAIL}|/)?`,
     `(?<![а-яёА-ЯЁ0-9-])[а-яёА-ЯЁ0-9-]{1,63}\\.(?:рф|укр|бел)(?![а-яё])(?:/${URL_TAIL})?`,
   ].join('|'),

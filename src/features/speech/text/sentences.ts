@@ -11,13 +11,19 @@ import { forEachMatch, splitAtOffsets, type MappedText } from './mappedText'
 export const UNKNOWN_LANGUAGE = 'und'
 
 /** Terminal punctuation or a smiley, with the quotation marks and brackets that it closes. */
-const TERMINATOR = /([.!?…。！？｡؟۔।॥։።។။]+(?: \.)*|[:;]-?\)+)(?: ?»|["'”’“)\]」』）】])*/g
-const UNSPACED_TERMINATOR = /[。！？｡।។။]/
+const TERMINATOR =
+  /([.!?…。！？｡؟۔।॥։።។။]+(?: \.)*|．(?![\d０-９])|[:;]-?\)+)(?: ?»|["'”’“)\]」』）】])*/g
+const UNSPACED_TERMINATOR = /[。．！？｡।។။]/
 const CJK_START = /^[\u3040-\u30FF\u3400-\u9FFF]/
 /** After a closing quotation mark or bracket, a particle or a comma continues the sentence. */
 const CJK_CONTINUATION = /^(?:[とっのをがはにでも、，,。]|라고|고\s|며\s)/
 const LAST_TOKEN = /[\p{L}\p{M}\p{N}°.]*$/u
 const NEXT_WORD = /^[^\p{L}\p{N}\uE000-\uE002]*([\p{L}\p{N}]+|[\uE000-\uE002])/u
+/** Unicode classes Georgian letters as lower case, although its sentences have no capital. */
+const LOWER_CASE_WORD = /^(?![\u10D0-\u10FF])\p{Ll}+$/u
+/** Thai and Lao end a sentence with a space, which they also put between its clauses. */
+const THAI_SPACE = /[\u0E01-\u0EFF] (?=[\u0E01-\u0E44\u0E81-\u0EC4])/g
+const MIN_THAI_SENTENCE_LENGTH = 50
 /** The rules look no further than this on either side, which keeps the cost linear. */
 const CONTEXT_LENGTH = 24
 
@@ -32,7 +38,8 @@ function isFinalStop(before: string, nextWord: string, language: string): boolea
   const token = LAST_TOKEN.exec(before)?.[0] ?? ''
   const lowerToken = token.toLowerCase()
   const isNumberNext = /^\d/.test(nextWord)
-  if (NAME_PREFIXES.has(lowerToken) && !/^\p{Lu}{2}/u.test(token)) return false
+  const uncapitalizedToken = lowerToken.slice(0, 1) + token.slice(1)
+  if (NAME_PREFIXES.has(token) || NAME_PREFIXES.has(uncapitalizedToken)) return false
   if (isNumberNext && NUMBER_PREFIXES.has(lowerToken)) return false
   // After a number, a single letter is a unit, as in `2007 г.`, and not an initial.
   if (/\d[ -]?\p{Ll}$/u.test(before)) return !isNumberNext
@@ -58,7 +65,7 @@ function isSentenceEnd(match: RegExpExecArray, sentenceStart: number, language: 
   if (UNSPACED_TERMINATOR.test(terminator)) return true
   if (/[!?]/.test(terminator) && CJK_START.test(after)) return true
   if (!after.startsWith(' ')) return false
-  if (/^\p{Ll}+$/u.test(nextWord) && !after.startsWith(' @')) return false
+  if (LOWER_CASE_WORD.test(nextWord) && !after.startsWith(' @')) return false
   // An omission inside a sentence: `[...]` or `. . .`
   if (before.endsWith('[') || terminator === '. . .') return false
   // `U.S. I` and `J. A. Smith`: a letter with its own full stop is another initial.
@@ -91,10 +98,18 @@ export function findSentenceOffsets(text: string, language: string): number[] {
   return offsets
 }
 
+function findThaiSentenceOffsets(text: string): number[] {
+  const offsets: number[] = []
+  forEachMatch(text, THAI_SPACE, (_match, { end }) => {
+    if (end - (offsets.at(-1) ?? 0) >= MIN_THAI_SENTENCE_LENGTH) offsets.push(end)
+  })
+  return offsets
+}
+
 /** Splits one line of cleaned text. */
 export function splitSentences(line: MappedText, languageTag: string): MappedText[] {
   const language = getBaseLanguage(languageTag)
-  return splitAtOffsets(line, findListItemOffsets(line.text)).flatMap((item) =>
-    splitAtOffsets(item, findSentenceOffsets(item.text, language))
-  )
+  return splitAtOffsets(line, findListItemOffsets(line.text))
+    .flatMap((item) => splitAtOffsets(item, findSentenceOffsets(item.text, language)))
+    .flatMap((sentence) => splitAtOffsets(sentence, findThaiSentenceOffsets(sentence.text)))
 }
