@@ -1,4 +1,5 @@
-// Must precede uuid and the ciphers: Hermes has no `crypto.getRandomValues`.
+// Hermes has neither `TextDecoder` nor `crypto.getRandomValues`, and the session cipher needs both.
+import '@bacons/text-decoder/install'
 import 'react-native-get-random-values'
 
 import { createElement } from 'react'

@@ -1,5 +1,6 @@
 const UNTRANSPILED_PACKAGES = [
   '@?react-native',
+  '@bacons',
   '@formatjs',
   '@noble',
   '@notifee',

@@ -10,10 +10,16 @@ function buildDirectoryPattern(directory) {
   return new RegExp(`^${prefix.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`)
 }
 
+/** @hookform/resolvers requires react-hook-form's CommonJS build, which would be a second copy. */
+function resolveRequest(context, moduleName, platform) {
+  const isESMImport = context.isESMImport || moduleName === 'react-hook-form'
+  return context.resolveRequest({ ...context, isESMImport }, moduleName, platform)
+}
+
 const config = mergeConfig(getDefaultConfig(__dirname), {
   // Babel inlines these variables, so cached output is valid only for the same values.
   cacheVersion: JSON.stringify([process.env.EARSHOT_SERVER_URL, process.env.EARSHOT_SENTRY_DSN]),
-  resolver: { blockList: UNWATCHED_DIRECTORIES.map(buildDirectoryPattern) },
+  resolver: { blockList: UNWATCHED_DIRECTORIES.map(buildDirectoryPattern), resolveRequest },
 })
 
 // Links each bundle to its source map, and leaves out Sentry's browser-only packages.

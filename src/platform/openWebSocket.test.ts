@@ -1,4 +1,5 @@
-import { EMITTER_METHODS, setUpPhone } from '../../test/native/phone'
+import { EMITTER_METHODS } from '../../test/native/nativeModules'
+import { setUpPhone } from '../../test/native/phone'
 import { openWebSocket } from './openWebSocket'
 
 /** Runs React Native's own `WebSocket` class. */

@@ -1,4 +1,5 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native'
+import { Appearance } from 'react-native'
 
 import { createServices } from '@/services/createServices'
 
@@ -17,7 +18,7 @@ async function renderRoot() {
     await act(startup.loadServices)
   }
 
-  return { platform, hideSplashScreen, failToStart }
+  return { platform, startup, hideSplashScreen, failToStart }
 }
 
 test('the splash screen stays while the services load', async () => {
@@ -43,4 +44,15 @@ test('trying again after a failure opens the app', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Try again' }))
 
   expect(await screen.findByRole('button', { name: 'Send code' })).toBeVisible()
+})
+
+test("the system's own views follow the theme setting", async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme')
+  const { startup } = await renderRoot()
+  const services = await act(startup.loadServices)
+  expect(setColorScheme).toHaveBeenLastCalledWith('unspecified')
+
+  await act(() => services?.appSettings.setState({ theme: 'dark' }))
+
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark')
 })

@@ -3,9 +3,11 @@ import { useStore } from 'zustand'
 
 import { App } from '@/App'
 import type { Platform } from '@/platform/platform'
+import type { Services } from '@/services/createServices'
 
 import type { Startup } from './createStartup'
 import { StartupFailure } from './StartupFailure'
+import { useNativeColorScheme } from './useNativeColorScheme'
 
 type RootProps = {
   platform: Platform
@@ -15,7 +17,12 @@ type RootProps = {
 /** Renders nothing, under the splash screen, until the services have loaded or failed to. */
 export function Root({ platform, startup }: RootProps): ReactElement | null {
   const { services, hasFailed } = useStore(startup.state)
-  if (services) return <App services={services} />
+  if (services) return <PhoneApp services={services} />
   if (!hasFailed) return null
   return <StartupFailure platform={platform} onRetry={() => void startup.loadServices()} />
+}
+
+function PhoneApp({ services }: { services: Services }): ReactElement {
+  useNativeColorScheme(services)
+  return <App services={services} />
 }

@@ -1,4 +1,4 @@
-import { mockResolving } from './phone'
+import { mockResolving } from './nativeModules'
 
 type Handler = (payload: object) => void
 

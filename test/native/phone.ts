@@ -3,9 +3,6 @@ import type * as ReactNative from 'react-native'
 export const PHONE_SYSTEMS = ['android', 'ios'] as const
 export type PhoneSystem = (typeof PHONE_SYSTEMS)[number]
 
-/** What `NativeEventEmitter` requires of a native module. */
-export const EMITTER_METHODS = { addListener() {}, removeListeners() {} }
-
 /**
  * Resets the module registry and installs `nativeModules`, so that a library required afterwards
  * runs its real JavaScript as it would on `os`.
@@ -41,45 +38,4 @@ export function setUpPhone(os: PhoneSystem, nativeModules: object, apiLevel = 36
 /** Resolves after every promise chain that waits for no timer has finished. */
 export function flushPromises(): Promise<void> {
   return new Promise((resolve) => setImmediate(resolve))
-}
-
-/** A native method that resolves to `result`. */
-export function mockResolving<Result = undefined>(result?: Result) {
-  return jest.fn<Promise<Result | undefined>, unknown[]>(() => Promise.resolve(result))
-}
-
-export function createNetInfoModule() {
-  return {
-    ...EMITTER_METHODS,
-    configure() {},
-    getCurrentState: mockResolving({ type: 'wifi', isConnected: true }),
-  }
-}
-
-export function createNotifeeModule() {
-  return {
-    ...EMITTER_METHODS,
-    ANDROID_API_LEVEL: 36,
-    cancelAllNotificationsWithIds: mockResolving(),
-    cancelNotification: mockResolving(),
-    cancelTriggerNotification: mockResolving(),
-    createChannel: mockResolving(),
-    createTriggerNotification: mockResolving(),
-    displayNotification: mockResolving(),
-    getInitialNotification: mockResolving<object | null>(null),
-    getNotificationSettings: mockResolving({ authorizationStatus: 1 }),
-    isBatteryOptimizationEnabled: mockResolving(true),
-    isChannelBlocked: mockResolving(false),
-    openNotificationSettings: mockResolving(),
-    requestPermission: mockResolving({ authorizationStatus: 1 }),
-  }
-}
-
-export function createTimerModule() {
-  return {
-    ...EMITTER_METHODS,
-    start: jest.fn(),
-    stop: jest.fn(),
-    setTimeout: jest.fn<void, [number, number]>(),
-  }
 }

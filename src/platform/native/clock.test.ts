@@ -1,4 +1,5 @@
-import { createTimerModule, setUpPhone, type PhoneSystem } from '../../../test/native/phone'
+import { createTimerModule } from '../../../test/native/nativeModules'
+import { setUpPhone, type PhoneSystem } from '../../../test/native/phone'
 import type * as Adapter from './clock'
 
 function setUp(os: PhoneSystem) {

@@ -2,13 +2,8 @@ import type * as Sentry from '@sentry/react-native'
 import { AxiosError, AxiosHeaders } from 'axios'
 import { toByteArray } from 'base64-js'
 
-import {
-  EMITTER_METHODS,
-  mockResolving,
-  PHONE_SYSTEMS,
-  setUpPhone,
-  type PhoneSystem,
-} from '../../../test/native/phone'
+import { EMITTER_METHODS, mockResolving } from '../../../test/native/nativeModules'
+import { PHONE_SYSTEMS, setUpPhone, type PhoneSystem } from '../../../test/native/phone'
 import type * as Adapter from './crashReporter'
 
 const DSN = 'https://public@sentry.test/1'

@@ -1,7 +1,6 @@
+import { EMITTER_METHODS, mockResolving } from '../../../test/native/nativeModules'
 import {
-  EMITTER_METHODS,
   flushPromises,
-  mockResolving,
   PHONE_SYSTEMS,
   setUpPhone,
   type PhoneSystem,

@@ -1,3 +1,4 @@
+import { createAsyncStorageModule } from '../../../test/native/nativeModules'
 import { setUpPhone, type PhoneSystem } from '../../../test/native/phone'
 import type * as Adapter from './keyValueStore'
 
@@ -8,25 +9,7 @@ const ENTRIES = Object.fromEntries(
 const KEYS = Object.keys(ENTRIES)
 
 function setUp(os: PhoneSystem, apiLevel?: number) {
-  const rows = new Map<string, string>()
-
-  function bindVariables<Item>(items: Item[]) {
-    if (apiLevel === ANDROID_11_API_LEVEL && items.length > 999) {
-      throw new Error('too many SQL variables')
-    }
-    return items
-  }
-
-  const native = {
-    getKeys: () => Promise.resolve([...rows.keys()]),
-    getValues: (_database: string, keys: string[]) =>
-      Promise.resolve(bindVariables(keys).map((key) => ({ key, value: rows.get(key) ?? null }))),
-    setValues: jest.fn((_database: string, entries: { key: string; value: string }[]) =>
-      Promise.resolve(bindVariables(entries).forEach(({ key, value }) => rows.set(key, value)))
-    ),
-    removeValues: (_database: string, keys: string[]) =>
-      Promise.resolve(bindVariables(keys).forEach((key) => rows.delete(key))),
-  }
+  const native = createAsyncStorageModule(apiLevel === ANDROID_11_API_LEVEL ? 999 : Infinity)
   setUpPhone(os, { RNAsyncStorage: native }, apiLevel)
   const store = jest.requireActual<typeof Adapter>('./keyValueStore').createKeyValueStore()
   return { native, store }

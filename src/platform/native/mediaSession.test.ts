@@ -1,6 +1,6 @@
 import { createAudioApi } from '../../../test/native/audioApi'
+import { createTimerModule } from '../../../test/native/nativeModules'
 import {
-  createTimerModule,
   flushPromises,
   PHONE_SYSTEMS,
   setUpPhone,

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla'
 
+import { createNetInfoModule } from '../../../test/native/nativeModules'
 import {
-  createNetInfoModule,
   flushPromises,
   PHONE_SYSTEMS,
   setUpPhone,

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@/utils/duration'
 
+import { createNotifeeModule } from '../../../test/native/nativeModules'
 import {
-  createNotifeeModule,
   flushPromises,
   PHONE_SYSTEMS,
   setUpPhone,

@@ -1,21 +1,10 @@
+import { createKeychainModule } from '../../../test/native/nativeModules'
 import { setUpPhone } from '../../../test/native/phone'
 import type * as Adapter from './secureStore'
 
-type Options = { service: string }
-
-// Both systems' modules have the same methods and results.
 function setUp() {
   const passwords = new Map<string, string>()
-  const native = {
-    setGenericPasswordForOptions: jest.fn(({ service }: Options, _name: string, password: string) =>
-      Promise.resolve(passwords.set(service, password) && { service })
-    ),
-    getGenericPasswordForOptions: ({ service }: Options) =>
-      Promise.resolve(passwords.has(service) && { service, password: passwords.get(service) }),
-    resetGenericPasswordForOptions: ({ service }: Options) =>
-      Promise.resolve(passwords.delete(service)),
-    getAllGenericPasswordServices: () => Promise.resolve([...passwords.keys()]),
-  }
+  const native = createKeychainModule(passwords)
   setUpPhone('android', { RNKeychainManager: native })
   const store = jest.requireActual<typeof Adapter>('./secureStore').createSecureStore()
   return { native, passwords, store }

@@ -1,9 +1,5 @@
-import {
-  createNotifeeModule,
-  mockResolving,
-  setUpPhone,
-  type PhoneSystem,
-} from '../../../test/native/phone'
+import { createNotifeeModule, mockResolving } from '../../../test/native/nativeModules'
+import { setUpPhone, type PhoneSystem } from '../../../test/native/phone'
 import type * as Adapter from './system'
 
 function setUp(os: PhoneSystem, initialState = 'active') {
