@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@/utils/duration'
 
+import { startAppWithSources } from '../../../test/startApp'
 import { createEnvironment, HARBOUR_LOG, startSync, TECH_DAILY } from '../../../test/startSync'
 import { UNDO_WINDOW_MS } from './backlog'
 
@@ -25,6 +26,20 @@ describe('skipBacklog', () => {
     sync.skipBacklog(TECH_DAILY)
 
     expect(getQueue(TECH_DAILY)).toEqual([201])
+  })
+
+  it('skips the chat’s own duplicates too, and excludes them again on undo', async () => {
+    const { account, clock, server } = await startAppWithSources(['Tech Daily'])
+    const chat = server.getAccount().getChat(TECH_DAILY)
+    chat.publish({ text: chat.posts.at(-1)!.text })
+    await clock.advance(0)
+    const getDuplicate = () => account.posts.get(`${TECH_DAILY}:207`)
+
+    const { undo } = account.sync.skipBacklog(TECH_DAILY)
+    expect(getDuplicate()?.status).toBe('skipped')
+    undo()
+    await clock.advance(MINUTE_MS)
+    expect(getDuplicate()?.status).toBe('excluded')
   })
 
   it('marks the backlog as read only after the time for an undo', async () => {

@@ -18,12 +18,24 @@ export function skipBacklog(context: BacklogContext, chatId: number): BacklogSki
   const waitingCount = source ? getDemand(context, source).waitingCount : 0
   const { cursor, topMessageId } = cursors.get(chatId)
   const queue = posts.state.getState().queues.get(chatId) ?? []
-  const skippedPosts = queue.filter(({ status }) => status === 'queued')
+  const queuedPosts = queue.filter(({ status }) => status === 'queued')
+  // A duplicate would return to the queue when its original is skipped, so it is skipped first.
+  const queuedKeys = new Set<string | null>(queuedPosts.map(getPostKey))
+  const duplicates = posts
+    .listByChat(chatId)
+    .filter(({ status, originalKey }) => status === 'excluded' && queuedKeys.has(originalKey))
+  const skippedPosts = [...queuedPosts, ...duplicates]
 
   readMarkers.postpone(chatId, UNDO_WINDOW_MS)
   posts.batch(() => {
     cursors.update(chatId, { cursor: Math.max(cursor, topMessageId) })
-    for (const post of skippedPosts) posts.update(getPostKey(post), { status: 'skipped' })
+    for (const post of [...duplicates, ...queuedPosts]) {
+      posts.update(getPostKey(post), {
+        status: 'skipped',
+        exclusionReason: null,
+        originalKey: null,
+      })
+    }
   })
   readMarkers.recordFinished(chatId, topMessageId)
   fetcher.refetch()
@@ -43,7 +55,7 @@ export function skipBacklog(context: BacklogContext, chatId: number): BacklogSki
     fetcher.refetch()
   }
 
-  return { skippedCount: skippedPosts.length + waitingCount, undo }
+  return { skippedCount: queuedPosts.length + waitingCount, undo }
 }
 
 export async function skipPostsBefore(

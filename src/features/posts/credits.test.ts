@@ -26,6 +26,19 @@ it('serves waiting posts in play order when there are more sources than slots', 
   expect([...credits.values()]).toEqual([0, 1, 1, 0])
 })
 
+it('leaves half of the cache to a backlog among many quiet sources', () => {
+  const demands = buildDemands(...Array<[number, number]>(300).fill([0, 0]), [0, 500])
+
+  expect(allocateCredits(demands, { cacheLimit: 100, freeCount: 100 }).get(300)).toBe(50)
+})
+
+it('does not refill after each post when there are more sources than slots', () => {
+  const demands = buildDemands(...Array<[number, number]>(300).fill([0, 3]))
+
+  expect(shouldRefill(demands, { cacheLimit: 100, freeCount: 9 }, () => true)).toBe(false)
+  expect(shouldRefill(demands, { cacheLimit: 100, freeCount: 10 }, () => true)).toBe(true)
+})
+
 it('never grants more than the free slots', () => {
   const counts = fc.array(fc.tuple(fc.nat(200), fc.nat(50_000)), { maxLength: 60 })
   fc.assert(

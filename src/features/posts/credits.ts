@@ -14,7 +14,7 @@ export interface CacheSpace {
   freeCount: number
 }
 
-/** The slots kept for each source; together at most half of the cache. */
+/** The slots kept for each source. Sources with no waiting post hold at most half of the cache. */
 function getShare(sourceCount: number, cacheLimit: number): number {
   return Math.max(1, Math.min(MAX_SHARE, Math.floor(cacheLimit / 2 / sourceCount)))
 }
@@ -42,7 +42,9 @@ export function allocateCredits(
   for (const { chatId, queuedCount, waitingCount } of backlogs) {
     raiseCredit(chatId, Math.min(waitingCount, share - queuedCount))
   }
-  for (const { chatId, queuedCount } of demands) raiseCredit(chatId, share - queuedCount)
+  for (const { chatId, queuedCount } of demands.slice(0, cacheLimit / 2)) {
+    raiseCredit(chatId, share - queuedCount)
+  }
   for (const { chatId, waitingCount } of backlogs) raiseCredit(chatId, waitingCount)
   // What is left lets new posts arrive as pushes.
   for (const { chatId, waitingCount } of demands) raiseCredit(chatId, waitingCount + share)
@@ -61,10 +63,13 @@ export function shouldRefill(
   if (stalledDemands.length === 0) return false
   const credits = allocateCredits(demands, space)
   const share = getShare(demands.length, space.cacheLimit)
+  const refillCount = space.cacheLimit * REFILL_FRACTION
+  // With a share of one slot, every heard post empties a queue.
+  if (share === 1 && space.freeCount < refillCount) return false
   return stalledDemands.some(({ chatId, queuedCount, waitingCount }) => {
     const credit = credits.get(chatId) ?? 0
     const isQueueShort = queuedCount <= share / 2
-    const minCredit = isQueueShort ? 1 : Math.min(waitingCount, space.cacheLimit * REFILL_FRACTION)
+    const minCredit = isQueueShort ? 1 : Math.min(waitingCount, refillCount)
     return credit >= minCredit
   })
 }
