@@ -15,9 +15,13 @@ logger = structlog.get_logger()
 
 
 def tune_garbage_collector() -> None:
-    """Make full collections rare: each one stalls every socket of the process."""
+    """Make full collections rare: each one stalls every socket of the process.
+
+    Only a collection frees a disconnected Telethon client. These thresholds bound that garbage to
+    about a million objects; higher ones would let it grow to gigabytes.
+    """
     gc.freeze()
-    gc.set_threshold(50_000, 20, 100)
+    gc.set_threshold(10_000, 10, 10)
 
 
 def run_http_server(app: FastAPI, settings: Settings, host: str, port: int) -> None:
