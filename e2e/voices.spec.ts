@@ -48,8 +48,9 @@ async function saveAndExpectAfterRestart(app: AppDriver, engineName: string) {
   await app.getButton('Edit').click()
   await expect(app.page.getByRole('radio', { name: engineName, exact: true })).toBeChecked()
   await expect(app.page.getByRole('radio', { name: 'Female' })).toBeChecked()
-  await expect(app.page.getByText('1.5×', { exact: true })).toBeVisible()
-  await expect(app.page.getByText('+3', { exact: true })).toBeVisible()
+  const getSlider = (name: string) => app.page.getByRole('slider', { name })
+  await expect(getSlider('Speed')).toHaveAttribute('aria-valuetext', '1.5 times normal speed')
+  await expect(getSlider('Pitch')).toHaveAttribute('aria-valuetext', '+3')
 }
 
 for (const { engine, name, refusal, expectedRequest } of PROVIDERS) {
@@ -76,7 +77,7 @@ for (const { engine, name, refusal, expectedRequest } of PROVIDERS) {
     await expect(page.getByText(`${refusal} Using the phone’s voice instead.`)).toBeVisible()
     await expect
       .poll(() => app.getSpokenTexts())
-      .toContainEqual(expect.stringContaining('Night trains'))
+      .toContainEqual(expect.stringContaining('Forty coastal cities'))
     expect(await countPlayedClips(app)).toBe(0)
   })
 

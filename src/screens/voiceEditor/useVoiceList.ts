@@ -5,6 +5,7 @@ import { toCloudError, type CloudFailure } from '@/features/voices/cloud/CloudEr
 import type { EngineId } from '@/features/voices/types'
 import type { Voice } from '@/features/voices/voice'
 import { useAccountServices, useServices } from '@/services/ServicesContext'
+import { HOUR_MS } from '@/utils/duration'
 
 interface VoiceList {
   /** The last known list, also while it is being refreshed or after that failed. */
@@ -31,6 +32,7 @@ export function useVoiceList(engine: EngineId): VoiceList {
       return null
     },
     enabled: canList,
+    staleTime: engine === 'device' ? 0 : HOUR_MS,
   })
   const failure = engine === 'device' ? 'playbackFailed' : toCloudError(error).failure
 
