@@ -3,6 +3,7 @@ import { Dimensions, type TextProps } from 'react-native'
 const TEXT_SELECTOR = '[dir="auto"], input, textarea'
 
 interface Fiber {
+  type: unknown
   memoizedProps: TextProps | null
   return: Fiber | null
 }
@@ -10,8 +11,11 @@ interface Fiber {
 /** react-native-web drops the scaling props, so they are read from the element's component. */
 function getScaleLimit(element: HTMLElement): number {
   const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'))
-  const hostFiber = fiberEntry?.[1] as Fiber | undefined
-  const props = [hostFiber?.return, hostFiber?.return?.return].map((fiber) => fiber?.memoizedProps)
+  const props: (TextProps | null)[] = []
+  let fiber = (fiberEntry?.[1] as Fiber | undefined)?.return
+  // Context providers stand between the element and its component; a string type is the parent element.
+  for (; fiber && typeof fiber.type !== 'string'; fiber = fiber.return)
+    props.push(fiber.memoizedProps)
   if (props.some((textProps) => textProps?.allowFontScaling === false)) return 1
   return Math.min(...props.map((textProps) => textProps?.maxFontSizeMultiplier ?? Infinity))
 }
