@@ -62,7 +62,7 @@ export function TopBar({ title, subtitle, action, onBack }: TopBarProps): ReactE
           variant="caption"
           color="textSecondary"
           isCentered={!hasTitleBelow}
-          style={styles.textBelow}
+          style={[styles.textBelow, !isLargeText && styles.subtitle]}
         >
           {subtitle}
         </AppText>
@@ -79,5 +79,6 @@ const styles = StyleSheet.create({
 
   side: { flexGrow: 1, minWidth: MIN_TARGET_SIZE },
   actionSide: { alignItems: 'flex-end' },
+  subtitle: { marginTop: -SPACING.md, paddingBottom: SPACING.sm, pointerEvents: 'none' },
   textBelow: { paddingBottom: SPACING.xs, paddingHorizontal: SPACING.lg },
 })

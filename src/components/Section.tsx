@@ -23,19 +23,21 @@ export function SectionHeader({
   return (
     <View accessible role="heading" aria-label={spokenTitle} style={styles.header}>
       {leading}
-      <AppText
-        variant={leading ? 'body' : 'label'}
-        weight={leading ? 'medium' : 'semiBold'}
-        color={leading ? 'text' : 'textSecondary'}
-        style={styles.title}
-      >
-        {title}
-      </AppText>
-      {detail && (
-        <AppText variant="caption" color="textSecondary" style={styles.detail}>
-          {detail}
+      <View style={styles.texts}>
+        <AppText
+          variant={leading ? 'body' : 'label'}
+          weight={leading ? 'medium' : 'semiBold'}
+          color={leading ? 'text' : 'textSecondary'}
+          style={styles.text}
+        >
+          {title}
         </AppText>
-      )}
+        {detail && (
+          <AppText variant="caption" color="textSecondary" style={styles.text}>
+            {detail}
+          </AppText>
+        )}
+      </View>
     </View>
   )
 }
@@ -66,8 +68,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     paddingTop: SPACING.lg,
   },
-  title: { flex: 1 },
-  detail: { maxWidth: '40%', textAlign: 'right' },
+  texts: {
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  text: { flexShrink: 1 },
   // The header's own padding replaces the gap that the screen puts between its children.
   titledSection: { marginTop: -SPACING.md },
   content: { gap: SPACING.md },

@@ -58,7 +58,7 @@ export function SliderRow(range: RangeProps): ReactElement {
               }
               onSlidingComplete={commitValue}
               minimumTrackTintColor={colors.primary}
-              maximumTrackTintColor={colors.controlBorder}
+              maximumTrackTintColor={colors.highlight}
               thumbTintColor={colors.primary}
               style={styles.slider}
             />

@@ -33,7 +33,7 @@ const TAB_LIST_ROLE: ViewProps =
 
 const LABEL_FONT_SIZE = 11
 /** The bar's width at which the longest labels fit at `LABEL_FONT_SIZE`. */
-const LABELS_MIN_WIDTH = 320
+const LABELS_MIN_WIDTH = 340
 /** Below this window height, as in landscape, a label stands beside its icon. */
 const STACKED_MIN_HEIGHT = 480
 
@@ -114,7 +114,16 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
 const useStyles = createThemedStyles((colors) => ({
   bar: { backgroundColor: colors.surface, borderColor: colors.border, borderTopWidth: 1 },
   tabs: { alignSelf: 'center', flexDirection: 'row', maxWidth: MAX_CONTENT_WIDTH, width: '100%' },
-  tab: { alignItems: 'center', borderRadius: RADIUS.control, flex: 1, gap: 2, paddingVertical: 6 },
+  // A tab is as wide as its label needs, so that no label is cut on a narrow phone.
+  tab: {
+    alignItems: 'center',
+    borderRadius: RADIUS.control,
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: 2,
+    paddingHorizontal: 1,
+    paddingVertical: 6,
+  },
   inlineTab: { flexDirection: 'row', gap: SPACING.xs, justifyContent: 'center' },
   pill: {
     alignItems: 'center',

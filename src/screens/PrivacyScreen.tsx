@@ -8,7 +8,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { AppText, Card, Icon, Screen, Section } from '@/components'
+import { AppText, Button, Card, Icon, Screen, Section } from '@/components'
 import { useAccountServices } from '@/services/ServicesContext'
 import { SPACING, useIsLargeText } from '@/theme'
 
@@ -40,6 +40,13 @@ export function PrivacyScreen(): ReactElement {
             <AppText color="textSecondary">
               {t(`settings.privacy.${name}.text`, { serverUrl })}
             </AppText>
+            {name === 'telegram' && (
+              <Button
+                label={t('settings.privacy.openModes')}
+                variant="tonal"
+                onPress={() => navigation.navigate('Modes')}
+              />
+            )}
           </Card>
         ))}
       </Section>

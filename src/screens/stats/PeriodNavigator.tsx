@@ -21,6 +21,7 @@ function formatPeriod({ kind, period, nowMs }: PeriodStats, formatter: Formatter
   // Hermes has no DateTimeFormat.formatRange.
   return [start, end]
     .map((date) => formatter.formatDate(date, { day: 'numeric', month: 'short', year }))
+    .map((text) => text.replaceAll(' ', '\u00a0'))
     .join(' – ')
 }
 
