@@ -24,7 +24,7 @@ export function createModel() {
     dismissed: new Set<number>(),
     /** How many replays of each report the user has asked for. */
     replayCounts: new Map<number, number>(),
-    violations: [] as string[],
+    hasOverlap: false,
     addRecord: (record: SpeechRecord) => void records.push(record),
     getSpeechMs: () => records.reduce((totalMs, record) => totalMs + record.durationMs, 0),
     listFinishes: (reportNumber: number) =>

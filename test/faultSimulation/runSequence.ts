@@ -1,4 +1,5 @@
 import { isSpeechActive } from '@/features/playback/types'
+import { REACTION_INTERVAL_MS } from '@/features/reactions/reactionOutbox'
 import { HOUR_MS, MINUTE_MS } from '@/utils/duration'
 
 import type { Command } from './commands'
@@ -57,7 +58,7 @@ export async function runSequence(initialPostCount: number, commands: Command[])
       await advance(SETTLE_TIME_MS)
     } while (isActive() || posts.state.getState().queuedCount > 0)
     // Reactions are paced, so a long backlog of them outlasts the speech.
-    await advanceUntil(() => posts.listAll().every((post) => !post.reactionPending))
+    await advance(world.reports.length * REACTION_INTERVAL_MS)
   }
 
   for (const { run, waitMs } of commands) {

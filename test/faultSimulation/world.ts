@@ -15,7 +15,7 @@ import { createModel } from './model'
 import { buildReportText, CHAT_IDS, getReportNumber, parseSentence } from './reports'
 import { monitorSounds, type Sound } from './soundMonitor'
 
-/** The lowest rate at which the fakes' audio still has measurable pauses; it keeps a run short. */
+/** Far below a real voice's, which keeps the audio small and a run short. */
 const CLOUD_SAMPLE_RATE = 1000
 const CACHE_LIMIT = 100
 
@@ -97,7 +97,7 @@ export async function createWorld(initialPostCount: number) {
     monitorSounds(started, {
       onStart(sound) {
         if (!started.isAlive()) return
-        if (sounds.size > 0) model.violations.push('Two voices overlap')
+        if (sounds.size > 0) model.hasOverlap = true
         if (getAccount().sampleSpeaker.state.getState().status !== 'idle') sampleSounds.add(sound)
         sounds.add(sound)
       },
