@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from earshot.database import Base
@@ -16,3 +16,5 @@ class Device(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True)
     is_signed_in: Mapped[bool]
     expires_at: Mapped[datetime]
+    # Set by the first `auth`, which proves that the phone has received its session token.
+    has_connected: Mapped[bool] = mapped_column(server_default=false())

@@ -1,7 +1,8 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, func, insert, select, update
+from sqlalchemy import ColumnElement, delete, exists, func, select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from earshot.auth.models import Device
@@ -28,19 +29,21 @@ class DeviceRepository:
             )
             return True
 
-    async def exists(self, device_id: UUID, *, is_signed_in: bool) -> bool:
-        async with self._engine.begin() as connection:
-            statement = select(exists().where(_match_device(device_id, is_signed_in)))
-            return bool(await connection.scalar(statement))
+    async def is_signed_in(self, device_id: UUID) -> bool:
+        return await self._has_row(_match_device(device_id) & Device.is_signed_in)
+
+    async def can_continue_sign_in(self, device_id: UUID) -> bool:
+        """True until the first `auth`, so that the last step can be repeated after a lost reply."""
+        return await self._has_row(_match_device(device_id) & ~Device.has_connected)
 
     async def complete_sign_in(self, device_id: UUID, lifetime: timedelta) -> None:
         """Record a sign-in that Telegram has accepted, even if the pending row has just expired."""
+        values = {"is_signed_in": True, "expires_at": func.now() + lifetime}
         async with self._engine.begin() as connection:
-            await connection.execute(delete(Device).where(Device.id == device_id))
             await connection.execute(
-                insert(Device).values(
-                    id=device_id, is_signed_in=True, expires_at=func.now() + lifetime
-                )
+                insert(Device)
+                .values(id=device_id, **values)
+                .on_conflict_do_update(index_elements=[Device.id], set_=values)
             )
 
     async def renew(self, device_id: UUID, lifetime: timedelta) -> bool:
@@ -48,19 +51,21 @@ class DeviceRepository:
         async with self._engine.begin() as connection:
             result = await connection.execute(
                 update(Device)
-                .where(_match_device(device_id, is_signed_in=True))
-                .values(expires_at=func.now() + lifetime)
+                .where(_match_device(device_id), Device.is_signed_in)
+                .values(expires_at=func.now() + lifetime, has_connected=True)
             )
             return result.rowcount == 1
 
     async def delete(self, device_id: UUID, *, is_signed_in: bool) -> None:
         async with self._engine.begin() as connection:
-            await connection.execute(delete(Device).where(_match_device(device_id, is_signed_in)))
+            await connection.execute(
+                delete(Device).where(_match_device(device_id), Device.is_signed_in == is_signed_in)
+            )
+
+    async def _has_row(self, condition: ColumnElement[bool]) -> bool:
+        async with self._engine.begin() as connection:
+            return bool(await connection.scalar(select(exists().where(condition))))
 
 
-def _match_device(device_id: UUID, is_signed_in: bool) -> ColumnElement[bool]:
-    return (
-        (Device.id == device_id)
-        & (Device.is_signed_in == is_signed_in)
-        & (Device.expires_at > func.now())
-    )
+def _match_device(device_id: UUID) -> ColumnElement[bool]:
+    return (Device.id == device_id) & (Device.expires_at > func.now())

@@ -7,9 +7,9 @@ from datetime import timedelta
 from uuid import UUID
 
 import structlog
-from telethon import functions, types
+from telethon import functions
 
-from earshot.auth.accounts import to_account
+from earshot.auth.accounts import fetch_own_user, to_account
 from earshot.auth.repository import DeviceRepository
 from earshot.auth.schemas import Account
 from earshot.auth.tokens import SessionClaims, TokenCodec
@@ -48,7 +48,7 @@ class SessionService:
 
     async def authenticate(self, token: str) -> SessionClaims:
         claims = self.tokens.decode(token, SessionClaims)
-        if not await self.devices.exists(claims.device_id, is_signed_in=True):
+        if not await self.devices.is_signed_in(claims.device_id):
             raise ApiError(ErrorCode.SESSION_REVOKED)
         return claims
 
@@ -70,9 +70,7 @@ class SessionService:
                 if not await self.devices.renew(claims.device_id, lifetime):
                     raise ApiError(ErrorCode.SESSION_REVOKED)
                 # Connecting succeeds even with a revoked key; this request does not.
-                [user] = await telegram.invoke(
-                    functions.users.GetUsersRequest([types.InputUserSelf()])
-                )
+                user = await fetch_own_user(telegram)
                 renewed = claims.model_copy(update={"telegram_session": telegram.export_session()})
                 logger.info("session.opened", device_id=str(claims.device_id))
                 yield Session(

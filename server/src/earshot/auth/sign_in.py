@@ -111,7 +111,7 @@ class SignInService:
     @asynccontextmanager
     async def _continue_sign_in(self, claims: Claims) -> AsyncIterator[TelegramConnection]:
         device_id = claims.device_id
-        if not await self.devices.exists(device_id, is_signed_in=False):
+        if not await self.devices.can_continue_sign_in(device_id):
             raise ApiError(ErrorCode.SIGN_IN_EXPIRED)
         await self.rate_limiter.consume(
             "sign_in.attempts", device_id, self.settings.sign_in_attempts_per_minute, MINUTE_SECONDS

@@ -5,6 +5,7 @@ from typing import Any
 
 from telethon import functions, types
 
+from earshot.auth.accounts import fetch_own_user
 from earshot.auth.schemas import CodeDelivery
 from earshot.auth.srp import SrpPool
 from earshot.auth.tokens import CodeClaims
@@ -63,7 +64,7 @@ async def check_code(
     except TelegramError as error:
         if error.rpc_name == "SESSION_PASSWORD_NEEDED":
             return None
-        raise
+        return await _recover_authorization(telegram, error)
 
 
 async def get_password_hint(telegram: TelegramConnection) -> str | None:
@@ -76,8 +77,19 @@ async def check_password(telegram: TelegramConnection, srp: SrpPool, password: s
         return await _send_password_proof(telegram, srp, password)
     except TelegramError as error:
         if error.rpc_name not in STALE_SRP_ERRORS:
-            raise
+            return await _recover_authorization(telegram, error)
     return await _send_password_proof(telegram, srp, password)
+
+
+async def _recover_authorization(telegram: TelegramConnection, error: TelegramError) -> types.User:
+    """Return the user if an attempt whose reply was lost has signed the key in, or raise `error`.
+
+    Telegram does not document how it answers a repeated step, so any failure is checked.
+    """
+    try:
+        return await fetch_own_user(telegram)
+    except TelegramError:
+        raise error from None
 
 
 async def _send_password_proof(
