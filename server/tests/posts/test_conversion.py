@@ -174,3 +174,10 @@ async def test_post_says_whether_it_has_the_users_thumbs_up(socket, channel, rea
     channel.publish("News").own_reactions = reactions
 
     assert (await socket.fetch_posts(channel))[0]["hasOwnThumbsUp"] is expected
+
+
+async def test_message_whose_media_is_marked_sensitive_is_still_a_post(socket, channel):
+    reasons = [types.RestrictionReason("all", "sensitive", "")]
+    channel.publish("Report from the front", restriction_reason=reasons)
+
+    assert get_texts(await socket.fetch_posts(channel)) == ["Report from the front"]

@@ -12,6 +12,8 @@ from earshot.sources.schemas import Platform, SourceRef
 Entities = dict[int, Any]
 
 ENTITY_TYPES = (types.User, types.Chat, types.Channel)
+# This reason does not block content. Clients blur its media, which the phone never shows.
+SENSITIVE_REASON = "sensitive"
 
 
 def is_channel(source: SourceRef) -> bool:
@@ -44,4 +46,7 @@ def index_entities(reply: Any) -> Entities:
 
 
 def is_restricted(reasons: Iterable[types.RestrictionReason] | None, platform: Platform) -> bool:
-    return any({"all", platform} & set(reason.platform.split("-")) for reason in reasons or ())
+    return any(
+        reason.reason != SENSITIVE_REASON and {"all", platform} & set(reason.platform.split("-"))
+        for reason in reasons or ()
+    )
