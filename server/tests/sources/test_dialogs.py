@@ -1,3 +1,5 @@
+from datetime import UTC, datetime, timedelta
+
 import pytest
 from telethon import functions, types
 
@@ -117,3 +119,16 @@ async def test_listed_access_hash_works_on_a_later_connection(server, socket, ac
 
     assert get_texts(reply["posts"]) == ["Hello"]
     assert len(account.get_requests(GET_DIALOGS)) == 1
+
+
+async def test_min_copy_of_a_channel_on_a_later_page_does_not_replace_it(socket, account, group):
+    last_year = datetime(2026, 1, 1, tzinfo=UTC)
+    add_channels(account, 100)
+    origin = account.add_chat("Origin")
+    origin.publish("On the first page", date=datetime.now(UTC) + timedelta(minutes=1))
+    header = types.MessageFwdHeader(last_year, from_id=origin.peer)
+    group.publish("On the second page", date=last_year, fwd_from=header)
+
+    [source] = [source for source in await list_sources(socket) if source["title"] == "Origin"]
+
+    assert source["accessHash"] == socket.get_ref(origin)["accessHash"]

@@ -15,12 +15,31 @@ _MAX_DIALOG_COUNT = 100
 _COMMUNITY_ID = 900_001
 
 
+def _build_min_channels(connection: Connection, chats: list[Chat]) -> list[types.Channel]:
+    """Return the channels outside `chats` that their top messages were forwarded from."""
+    account = connection.session.get_authorized_account()
+    headers = [chat.messages[-1].fields.get("fwd_from") for chat in chats]
+    origins = [
+        account.chats.get(utils.get_peer_id(header.from_id))
+        for header in headers
+        if header and isinstance(header.from_id, types.PeerChannel)
+    ]
+    return [
+        types.Channel(
+            chat.bare_id, chat.title, types.ChatPhotoEmpty(), CREATION_DATE, min=True, access_hash=1
+        )
+        for chat in origins
+        if chat and chat not in chats
+    ]
+
+
 def _build_dialog_fields(connection: Connection, chats: list[Chat]) -> dict[str, Any]:
     chats_with_messages = [chat for chat in chats if chat.messages]
     return {
         "dialogs": [chat.build_dialog() for chat in chats],
         "messages": [chat.build_message(chat.messages[-1]) for chat in chats_with_messages],
-        "chats": build_entities(connection, chats),
+        "chats": build_entities(connection, chats)
+        + _build_min_channels(connection, chats_with_messages),
         "users": build_senders([chat.messages[-1] for chat in chats_with_messages]),
     }
 

@@ -41,7 +41,12 @@ async def _fetch_dialogs(telegram: TelegramConnection) -> tuple[dict[int, types.
         page = {get_marked_id(d.peer): d for d in reply.dialogs if isinstance(d, types.Dialog)}
         has_new_dialogs = not page.keys() <= dialogs.keys()
         dialogs |= page
-        entities |= index_entities(reply)
+        # A later page can hold a `min` copy of a listed chat, whose access hash is unusable.
+        entities |= {
+            chat_id: entity
+            for chat_id, entity in index_entities(reply).items()
+            if chat_id in page or chat_id not in entities
+        }
         is_partial = isinstance(reply, types.messages.DialogsSlice) and has_new_dialogs
         request = _build_next_request(reply, page, entities) if is_partial else None
         if request is None:
