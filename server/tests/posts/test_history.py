@@ -124,6 +124,30 @@ async def test_flood_wait_ends_the_fetch_with_its_duration(socket, account, chan
     assert reply == build_refusal("floodWait", retryAfter=25, batches=[])
 
 
+@pytest.mark.parametrize("rpc_name", ["CHAT_ADMIN_REQUIRED", "FROZEN_PARTICIPANT_MISSING"])
+async def test_source_that_refuses_its_history_does_not_block_the_others(
+    socket, account, channel, group, rpc_name
+):
+    channel.publish("Refused")
+    group.publish("Readable")
+    account.inject_error(functions.messages.GetHistoryRequest, rpc_name)
+
+    reply = await socket.watch(channel, group)
+
+    assert [get_texts(batch["posts"]) for batch in reply["batches"]] == [["Readable"]]
+    assert reply["type"] == "posts.fetched"
+
+
+async def test_source_that_refuses_its_status_does_not_block_the_others(
+    socket, account, channel, group
+):
+    account.inject_error(functions.messages.GetPeerDialogsRequest, "CHANNEL_PUBLIC_GROUP_NA", 2)
+
+    reply = await socket.watch(channel, group)
+
+    assert [status["isAvailable"] for status in reply["statuses"]] == [False, True]
+
+
 async def test_get_leaves_out_deleted_posts(socket, any_chat):
     kept, deleted = any_chat.publish("Kept"), any_chat.publish("Deleted")
     any_chat.delete(deleted.id)

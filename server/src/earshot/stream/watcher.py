@@ -1,7 +1,7 @@
 """Sends the phone what is new in the sources that it watches."""
 
 import asyncio
-from collections.abc import Callable, Iterator, Sequence
+from collections.abc import Callable, Iterator, Sequence, Set
 from contextlib import contextmanager, suppress
 from functools import partial
 from typing import Any
@@ -26,6 +26,10 @@ from earshot.stream.watched_source import WatchedSource
 from earshot.telegram.errors import TelegramError
 
 PageFrameFactory = Callable[..., PostBatchFrame | PostNewFrame]
+
+RECOVERABLE_CODES = frozenset(ErrorCode) - {ErrorCode.SESSION_REVOKED}
+# Telegram can refuse one source with these indefinitely, which must not block the later sources.
+SOURCE_SPECIFIC_CODES = frozenset({ErrorCode.INVALID_REQUEST, ErrorCode.ACCOUNT_FROZEN})
 
 logger = structlog.get_logger()
 
@@ -53,7 +57,8 @@ class SourceWatcher:
             await self._refresh_statuses()
             create_frame = partial(PostBatchFrame, type="post.batch", id=request_id)
             for source in self._sources.values():
-                await self._send_new_posts(source, create_frame)
+                with _defer_to_next_poll(SOURCE_SPECIFIC_CODES):
+                    await self._send_new_posts(source, create_frame)
             for source in self._sources.values():
                 source.sent_status = source.status
             return [source.status for source in self._sources.values() if source.status]
@@ -176,11 +181,11 @@ class SourceWatcher:
 
 
 @contextmanager
-def _defer_to_next_poll() -> Iterator[None]:
-    """Ignore a failed request: the next poll finds the same posts, and a changed revision."""
+def _defer_to_next_poll(codes: Set[ErrorCode] = RECOVERABLE_CODES) -> Iterator[None]:
+    """Ignore a failure in `codes`: the next poll finds the same posts, and a changed revision."""
     try:
         yield
     except TelegramError as error:
-        if error.code is ErrorCode.SESSION_REVOKED:
+        if error.code not in codes:
             raise
         logger.info("stream.push_deferred", error=error.code.value, rpc_name=error.rpc_name)

@@ -40,6 +40,7 @@ RPC_NAMES_BY_CODE = {
         "CHANNEL_BANNED",
         "CHANNEL_INVALID",
         "CHANNEL_PRIVATE",
+        "CHANNEL_PUBLIC_GROUP_NA",
         "CHAT_FORBIDDEN",
         "CHAT_ID_INVALID",
         "PEER_ID_INVALID",
@@ -49,6 +50,8 @@ CODE_BY_RPC_NAME = {name: code for code, names in RPC_NAMES_BY_CODE.items() for 
 # A generated error class has only a generic `message`, such as BAD_REQUEST.
 RPC_NAME_BY_TYPE = {error_type: name for name, error_type in rpc_errors_dict.items()}
 
+# Statuses 400, 403 and 406. Despite its name, AuthKeyError is the base class of every 406.
+PERMANENT_ERRORS = (errors.BadRequestError, errors.ForbiddenError, errors.AuthKeyError)
 # OSError includes TimeoutError and ConnectionError. The last three come from the transport.
 TELETHON_ERRORS = (
     errors.RPCError,
@@ -79,6 +82,6 @@ def translate_error(error: Exception) -> TelegramError:
         return TelegramError(ErrorCode.TELEGRAM_UNAVAILABLE)
     rpc_name = RPC_NAME_BY_TYPE.get(type(error), str(error.message))
     # INVALID_REQUEST tells the phone that a retry cannot succeed.
-    is_permanent = isinstance(error, errors.BadRequestError | errors.ForbiddenError)
+    is_permanent = isinstance(error, PERMANENT_ERRORS)
     default_code = ErrorCode.INVALID_REQUEST if is_permanent else ErrorCode.TELEGRAM_UNAVAILABLE
     return TelegramError(CODE_BY_RPC_NAME.get(rpc_name, default_code), rpc_name=rpc_name)
