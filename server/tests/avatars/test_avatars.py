@@ -1,9 +1,13 @@
 from base64 import b64encode
+from unittest.mock import AsyncMock, Mock
 
 import pytest
-from telethon import functions
+from telethon import errors, functions, types
 
+from earshot.telegram.connection import TelegramConnection
+from earshot.telegram.errors import TelegramError
 from tests.support.sockets import build_refusal
+from tests.support.waiting import TIMEOUT_SECONDS
 
 JPEG = b"\xff\xd8\xff an avatar"
 RESULT = {"type": "avatar.result", "jpegBase64": b64encode(JPEG).decode()}
@@ -57,3 +61,23 @@ async def test_avatar_is_served_when_the_cache_cannot_be_written(
     socket = await (await start_server(avatar_directory=tmp_path / "file")).connect(account)
 
     assert await get_avatar(socket, socket.get_ref(chat), chat.photo_id) == RESULT
+
+
+async def test_key_error_from_the_media_data_centre_signs_nobody_out(socket, account, chat):
+    account.inject_error(functions.upload.GetFileRequest, "AUTH_KEY_UNREGISTERED")
+
+    first, second = [await get_avatar(socket, socket.get_ref(chat), chat.photo_id) for _ in "ab"]
+
+    assert [first, second] == [build_refusal("telegramUnavailable"), RESULT]
+
+
+async def test_no_download_starts_during_a_flood_wait():
+    download_file = AsyncMock(side_effect=errors.FloodWaitError(request=None, capture=600))
+    telegram = TelegramConnection(Mock(download_file=download_file), TIMEOUT_SECONDS)
+    location = types.InputPeerPhotoFileLocation(types.InputPeerChat(1), photo_id=1)
+
+    for _ in range(2):
+        with pytest.raises(TelegramError, match="floodWait"):
+            await telegram.download_photo(location)
+
+    assert download_file.call_count == 1

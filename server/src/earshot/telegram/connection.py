@@ -2,6 +2,8 @@
 
 import asyncio
 from collections.abc import Awaitable, Callable
+from math import ceil
+from time import monotonic
 from typing import Any, cast
 
 from telethon import TelegramClient, events, types
@@ -19,6 +21,7 @@ class TelegramConnection:
     def __init__(self, client: TelegramClient, timeout_seconds: float) -> None:
         self._client = client
         self._timeout_seconds = timeout_seconds
+        self._download_retry_time = 0.0
 
     @property
     def is_connected(self) -> bool:
@@ -31,9 +34,30 @@ class TelegramConnection:
         with TELEGRAM_REQUEST_SECONDS.labels(type(request).__name__).time():
             return await _await_reply(self._client(request), self._timeout_seconds)
 
+    async def invoke_without_replay(self, request: TLRequest) -> Any:
+        """Disconnect if there is no reply: Telethon would resend `request` minutes later."""
+        try:
+            return await self.invoke(request)
+        except TelegramError as error:
+            if error.code is ErrorCode.TELEGRAM_UNAVAILABLE and error.rpc_name is None:
+                await self._client.disconnect()
+            raise
+
     async def download_photo(self, location: types.InputPeerPhotoFileLocation) -> bytes:
+        """Download from the photo's data centre, which can need another connection and key."""
+        # Telethon leaks that connection each time a flood wait refuses to authorize it.
+        if (remaining_seconds := self._download_retry_time - monotonic()) > 0:
+            raise TelegramError(ErrorCode.FLOOD_WAIT, ceil(remaining_seconds))
         download = self._client.download_file(location)
-        content: bytes = await _await_reply(download, self._timeout_seconds)
+        try:
+            content: bytes = await _await_reply(download, self._timeout_seconds)
+        except TelegramError as error:
+            if error.retry_after:
+                self._download_retry_time = monotonic() + error.retry_after
+            # An error about the other key says nothing about the session's.
+            if error.code is ErrorCode.SESSION_REVOKED:
+                raise TelegramError(ErrorCode.TELEGRAM_UNAVAILABLE) from None
+            raise
         return content
 
     async def raise_on_disconnect(self) -> None:
