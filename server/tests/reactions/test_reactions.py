@@ -49,6 +49,24 @@ async def test_users_own_reactions_are_never_erased(
     assert message.own_reactions == expected
 
 
+async def test_request_for_a_later_album_member_keeps_the_albums_reaction(socket, any_chat):
+    first, _, last = [any_chat.publish("Caption", grouped_id=7) for _ in range(3)]
+    first.own_reactions = ["❤"]
+
+    assert await react(socket, any_chat, last) == "noFreeSlot"
+    assert first.own_reactions == ["❤"]
+
+
+async def test_reaction_that_times_out_ends_the_connection(start_server, account, channel):
+    socket = await (await start_server(telegram_timeout_seconds=2)).connect(account)
+    message = channel.publish("News")
+
+    with account.hold_responses(SEND_REACTION):
+        await socket.send("reaction.send", source=socket.get_ref(channel), messageId=message.id)
+
+        assert await socket.receive_close_reason() == "telegramUnavailable"
+
+
 def test_own_reactions_are_in_chosen_order_without_paid_or_other_peoples():
     results = [
         types.ReactionCount(types.ReactionEmoji("🔥"), 9, chosen_order=2),
@@ -95,6 +113,7 @@ async def test_deleted_post_gets_no_reaction(socket, any_chat):
         ("MSG_ID_INVALID", "postDeleted"),
         ("CHANNEL_PRIVATE", build_refusal("sourceUnavailable")),
         ("FROZEN_METHOD_INVALID", build_refusal("accountFrozen")),
+        ("ALLOW_PAYMENT_REQUIRED", build_refusal("invalidRequest")),
         ("AN_ERROR_FROM_A_LATER_LAYER", build_refusal("invalidRequest")),
     ],
 )

@@ -30,6 +30,9 @@ def send_reaction(connection: Connection, request: Any) -> Any:
     limit = _PREMIUM_REACTION_LIMIT if chat.account.is_premium else _DEFAULT_REACTION_LIMIT
     if message is None:
         raise SimulatedRpcError("MESSAGE_ID_INVALID")
+    if album_id := message.fields.get("grouped_id"):
+        # An album's reactions are on its first remaining member.
+        message = next(m for m in chat.messages if m.fields.get("grouped_id") == album_id)
     if not chat.allows_reactions:
         raise SimulatedRpcError("REACTION_INVALID")
     if len(emojis) > limit:

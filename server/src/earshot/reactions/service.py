@@ -7,6 +7,7 @@ from telethon import functions, types
 
 from earshot.auth.sessions import Session
 from earshot.limits.limiter import RateLimiter
+from earshot.posts.albums import MAX_ALBUM_SIZE, group_albums
 from earshot.posts.messages import fetch_messages
 from earshot.reactions.own_reactions import THUMBS_UP, get_own_reactions, has_thumbs_up
 from earshot.reactions.schemas import ReactionOutcome
@@ -69,22 +70,32 @@ class ReactionService:
 
     async def _add_thumbs_up(self, source: SourceRef, message_id: int) -> ReactionOutcome:
         # A request replaces the account's whole list of reactions, so read the list first.
-        batch = await fetch_messages(self._telegram, source, [message_id])
-        if not batch.messages:
+        message = await self._find_target(source, message_id)
+        if message is None:
             return "postDeleted"
-        own_reactions = await self._read_own_reactions(source, batch.messages[0])
+        own_reactions = await self._read_own_reactions(source, message)
         if own_reactions is not None and has_thumbs_up(own_reactions):
             return "alreadyPresent"
         if own_reactions is None or len(own_reactions) >= self._slot_count:
             return "noFreeSlot"
         if self._interval_seconds:
             await self._rate_limiter.consume("reactions", self._user_id, 1, self._interval_seconds)
-        await self._telegram.invoke(
+        await self._telegram.invoke_without_replay(
             functions.messages.SendReactionRequest(
-                to_input_peer(source), message_id, reaction=[*own_reactions, THUMBS_UP]
+                to_input_peer(source), message.id, reaction=[*own_reactions, THUMBS_UP]
             )
         )
         return "sent"
+
+    async def _find_target(self, source: SourceRef, message_id: int) -> Any:
+        """Return the message that holds the post's reactions, or None if it was deleted.
+
+        In an album that is the first member, also when the post starts at a later one.
+        """
+        message_ids = range(max(message_id - MAX_ALBUM_SIZE + 1, 1), message_id + 1)
+        batch = await fetch_messages(self._telegram, source, message_ids)
+        groups = group_albums(batch.messages)
+        return next((members[0] for members in groups if members[-1].id == message_id), None)
 
     async def _read_own_reactions(self, source: SourceRef, message: Any) -> list[Any] | None:
         """Return None if Telegram does not disclose them."""
