@@ -25,7 +25,12 @@ def create_simulated_app(settings: Settings, snapshot_path: Path) -> FastAPI:
         yield
         save_snapshot(simulator, snapshot_path)
 
-    app = create_app(settings, lambda session: simulator.attach(build_client(session, settings)))
+    app = create_app(
+        settings,
+        lambda session, transport_type: simulator.attach(
+            build_client(session, transport_type, settings)
+        ),
+    )
     app.state.simulator = simulator
     app.include_router(routes.router)
     app.include_router(APIRouter(lifespan=keep_sessions))
@@ -36,5 +41,8 @@ def create_shared_simulator_app(settings: Settings, simulator_port: int) -> Fast
     """Return an application that uses the simulator of another process."""
     open_transport = create_tcp_transport(simulator_port)
     return create_app(
-        settings, lambda session: attach_simulator(build_client(session, settings), open_transport)
+        settings,
+        lambda session, transport_type: attach_simulator(
+            build_client(session, transport_type, settings), open_transport
+        ),
     )

@@ -75,11 +75,17 @@ class ServerClient:
 
 
 class RunningServer(ServerClient):
-    def __init__(self, port, app):
+    def __init__(self, port, app, server_state):
         super().__init__(port)
+        self._server_state = server_state
         self.app = app
         self.services = app.state.services
         self.settings = self.services.settings
+
+    @property
+    def task_count(self):
+        """The number of requests and sockets that the application is still handling."""
+        return len(self._server_state.tasks)
 
     def decode_token(self, token):
         return self.services.sessions.tokens.decode(token, SessionClaims)
@@ -95,14 +101,16 @@ class _UvicornServer(uvicorn.Server):
 
 @asynccontextmanager
 async def run_server(settings, simulator):
-    app = create_app(settings, lambda session: simulator.attach(build_client(session, settings)))
+    app = create_app(
+        settings, lambda *arguments: simulator.attach(build_client(*arguments, settings))
+    )
     options = get_uvicorn_options(settings)
     server = _UvicornServer(
         uvicorn.Config(app, host="127.0.0.1", port=0, log_config=None, access_log=False, **options)
     )
     serving = asyncio.create_task(server.serve())
     await wait_until(lambda: server.started)
-    client = RunningServer(server.servers[0].sockets[0].getsockname()[1], app)
+    client = RunningServer(server.servers[0].sockets[0].getsockname()[1], app, server.server_state)
     try:
         yield client
     finally:

@@ -5,6 +5,7 @@ import secrets
 from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
 from datetime import timedelta
+from time import monotonic
 from uuid import UUID
 
 import psycopg
@@ -70,27 +71,39 @@ class LeaseManager:
         self, device_id: UUID, reason: ErrorCode, on_revoke: Callable[[], None]
     ) -> Lease:
         """Take the lease, after revoking the current holder's with `reason`."""
-        loop = asyncio.get_running_loop()
         holder_id = secrets.randbits(63)
-        wait_deadline = loop.time() + self._wait_seconds
-        delay = FIRST_RETRY_SECONDS
-        while (started_at := loop.time()) < wait_deadline:
-            if await self._repository.try_acquire(device_id, holder_id, self._duration):
-                deadline = started_at + self._validity_seconds
-                if loop.time() >= deadline:
-                    break
-                lease = self._leases[holder_id] = Lease(holder_id, deadline, on_revoke)
-                return lease
-            await self._repository.request_revocation(device_id, reason)
-            await asyncio.sleep(delay)
-            delay = min(2 * delay, MAX_RETRY_SECONDS)
-        raise ApiError(ErrorCode.SESSION_BUSY, BUSY_RETRY_AFTER_SECONDS)
+        try:
+            deadline = await self._insert_lease(device_id, holder_id, reason)
+        except BaseException:
+            # The row can exist even so, and would block the device until it expires.
+            self._schedule_deletion(holder_id)
+            raise
+        lease = self._leases[holder_id] = Lease(holder_id, deadline, on_revoke)
+        return lease
 
     def release(self, lease: Lease) -> None:
         """Give up a lease. The caller must have disconnected from Telegram."""
         lease.close()
         del self._leases[lease.holder_id]
-        self._released_ids.add(lease.holder_id)
+        self._schedule_deletion(lease.holder_id)
+
+    async def _insert_lease(self, device_id: UUID, holder_id: int, reason: ErrorCode) -> float:
+        """Return the deadline of the new lease."""
+        wait_deadline = monotonic() + self._wait_seconds
+        delay = FIRST_RETRY_SECONDS
+        while (started_at := monotonic()) < wait_deadline:
+            if await self._repository.try_acquire(device_id, holder_id, self._duration):
+                deadline = started_at + self._validity_seconds
+                if monotonic() >= deadline:
+                    break
+                return deadline
+            await self._repository.request_revocation(device_id, reason)
+            await asyncio.sleep(delay)
+            delay = min(2 * delay, MAX_RETRY_SECONDS)
+        raise ApiError(ErrorCode.SESSION_BUSY, BUSY_RETRY_AFTER_SECONDS)
+
+    def _schedule_deletion(self, holder_id: int) -> None:
+        self._released_ids.add(holder_id)
         self._has_released.set()
 
     async def _renew_forever(self) -> None:
@@ -101,7 +114,7 @@ class LeaseManager:
                     await self._renew_all()
 
     async def _renew_all(self) -> None:
-        deadline = asyncio.get_running_loop().time() + self._validity_seconds
+        deadline = monotonic() + self._validity_seconds
         holder_ids = list(self._leases)
         reasons = await self._maintenance.renew(holder_ids, self._duration)
         for holder_id in holder_ids:

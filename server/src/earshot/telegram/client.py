@@ -3,13 +3,13 @@
 from collections.abc import Callable
 
 from telethon import TelegramClient
-from telethon.network import Connection, ConnectionTcpFull
+from telethon.network import Connection
 from telethon.sessions import StringSession
 
 from earshot import __version__
 from earshot.settings import Settings
 
-ClientFactory = Callable[[StringSession], TelegramClient]
+ClientFactory = Callable[[StringSession, type[Connection]], TelegramClient]
 
 
 class KeyOnlySession(StringSession):
@@ -23,13 +23,13 @@ class KeyOnlySession(StringSession):
 
 
 def build_client(
-    session: StringSession, settings: Settings, connection: type[Connection] = ConnectionTcpFull
+    session: StringSession, transport_type: type[Connection], settings: Settings
 ) -> TelegramClient:
     return TelegramClient(
         session,
         settings.telegram_api_id,
         settings.telegram_api_hash.get_secret_value(),
-        connection=connection,
+        connection=transport_type,
         # Telegram shows these in the user's list of devices. They must be truthful and stable.
         device_model="Earshot",
         system_version="Server",

@@ -9,6 +9,7 @@ from earshot.errors import ApiError, ErrorCode
 from earshot.leases.manager import LeaseManager
 from earshot.telegram.client import ClientFactory, KeyOnlySession
 from earshot.telegram.connection import TelegramConnection
+from earshot.telegram.transport import create_transport_type
 
 
 class TelegramConnector:
@@ -31,7 +32,8 @@ class TelegramConnector:
         Two connections with one auth key destroy it. So when this lease is revoked in turn, the
         client disconnects at once, and the block is cancelled and raises ApiError.
         """
-        client = self._create_client(KeyOnlySession(telegram_session))
+        transport_type = create_transport_type(lambda: lease.is_valid)
+        client = self._create_client(KeyOnlySession(telegram_session), transport_type)
         cancel_scope = asyncio.timeout(None)
         disconnection: Awaitable[None] | None = None
 
