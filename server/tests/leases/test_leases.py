@@ -1,11 +1,14 @@
 """Workers that share an event loop. tests/processes covers separate processes."""
 
 import asyncio
+from unittest.mock import Mock
+from uuid import uuid4
 
 import pytest
 from psycopg import AsyncConnection
 
 from dev.simulator import LOGIN_CODE
+from earshot.errors import ErrorCode
 from tests.support.database import execute_sql
 from tests.support.sockets import build_refusal
 from tests.support.waiting import wait_until
@@ -143,3 +146,46 @@ async def test_revoked_token_does_not_disturb_the_lease_holder(server, socket, d
     await server.authenticate(socket.token)
 
     assert await socket.request("ping") == {"type": "ack"}
+
+
+async def test_socket_that_closes_during_auth_stops_competing_for_the_lease(start_server, account):
+    server = await start_server(lease_wait_seconds=600)
+    token = await create_token(server, account)
+    insert_foreign_lease(server, token, remaining_seconds=600)
+    socket = await server.open_socket()
+    socket.token = token
+    await socket.send("auth", token=token, platform="android")
+    await wait_until(
+        lambda: execute_on_lease(server, socket, "SELECT revocation_reason FROM leases")[0][0]
+    )
+
+    await socket.websocket.close()
+
+    await wait_until(lambda: server.task_count == 0)
+
+
+async def test_request_sent_before_the_auth_result_is_answered_after_it(server, account):
+    token = await server.sign_in(account)
+    socket = await server.open_socket()
+
+    await socket.send("auth", token=token, platform="android")
+
+    assert (await socket.request("sources.list"))["type"] == "sources.result"
+
+
+async def test_cancelled_acquisition_leaves_no_lease(server, monkeypatch):
+    leases, device_id = server.services.leases, uuid4()
+    try_acquire = leases._repository.try_acquire
+
+    async def acquire_and_cancel(*arguments):
+        await try_acquire(*arguments)
+        raise asyncio.CancelledError
+
+    with monkeypatch.context() as patch:
+        patch.setattr(leases._repository, "try_acquire", acquire_and_cancel)
+        with pytest.raises(asyncio.CancelledError):
+            await leases.acquire(device_id, ErrorCode.CONNECTION_REPLACED, Mock())
+
+    lease = await leases.acquire(device_id, ErrorCode.CONNECTION_REPLACED, Mock())
+    leases.release(lease)
+    assert lease.revocation_reason is None

@@ -64,9 +64,12 @@ class StreamHandler:
         """Answer requests until the device signs out, and return that request."""
         self._auth_request_id = auth.id
         async with AsyncExitStack() as stack:
-            with self._report_progress(auth.id):
-                opening = self._services.sessions.open_session(auth.token)
-                session = await stack.enter_async_context(opening)
+            async with open_background_tasks() as tasks:
+                # Unless its close is noticed, this socket could replace the phone's newer one.
+                tasks.start(self._transport.prefetch_frame())
+                with self._report_progress(auth.id):
+                    opening = self._services.sessions.open_session(auth.token)
+                    session = await stack.enter_async_context(opening)
             self._auth_request_id = None
             await self._transport.send(
                 AuthResultFrame(

@@ -5,6 +5,7 @@ from contextlib import suppress
 
 from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
+from starlette.types import Message
 
 from earshot.errors import ApiError, ErrorCode
 from earshot.limits.sizes import MAX_FRAME_BYTES
@@ -24,13 +25,13 @@ class FrameTransport:
         self._websocket = websocket
         self._settings = settings
         self._frame_budget = TokenBucket(settings.frames_per_second)
+        self._next_message: Message | None = None
 
     async def receive(self) -> AnyClientFrame:
         """Return the next acceptable frame, after refusing any others before it."""
         while True:
-            message = await self._websocket.receive()
-            if message["type"] == "websocket.disconnect":
-                raise SocketClosedError
+            message = self._next_message or await self._receive_message()
+            self._next_message = None
             data = message.get("bytes") or (message.get("text") or "").encode()
             try:
                 return self._parse_frame(data)
@@ -39,6 +40,10 @@ class FrameTransport:
                 if error.code is ErrorCode.RATE_LIMITED:
                     # Reading slowly keeps a flood of frames from occupying the event loop.
                     await asyncio.sleep(1 / self._settings.frames_per_second)
+
+    async def prefetch_frame(self) -> None:
+        """Wait for the frame that `receive` will return, or raise SocketClosedError."""
+        self._next_message = await self._receive_message()
 
     async def send(self, frame: AnyServerFrame) -> None:
         """Wait while the socket's buffer is full. Nothing is queued for a slow reader."""
@@ -61,6 +66,12 @@ class FrameTransport:
             await self.send_error(request_id, error)
             async with asyncio.timeout(self._settings.send_timeout_seconds):
                 await self._websocket.close()
+
+    async def _receive_message(self) -> Message:
+        message = await self._websocket.receive()
+        if message["type"] == "websocket.disconnect":
+            raise SocketClosedError
+        return message
 
     def _parse_frame(self, data: bytes) -> AnyClientFrame:
         if not self._frame_budget.try_consume():
