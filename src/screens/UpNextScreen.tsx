@@ -10,6 +10,7 @@ import { useStore } from 'zustand'
 
 import type { Post } from '@/api/generated'
 import {
+  AppText,
   Banner,
   Card,
   CardItem,
@@ -23,7 +24,7 @@ import { listPlayOrder } from '@/features/playback/playOrder'
 import { getPostPreview } from '@/features/speech/script/postPreview'
 import { useFormatter } from '@/i18n/useFormatter'
 import { useAccountServices } from '@/services/ServicesContext'
-import { SPACING } from '@/theme'
+import { SPACING, useIsLargeText } from '@/theme'
 
 import { ChatHeader } from './upNext/ChatHeader'
 import { EmptyQueue } from './upNext/EmptyQueue'
@@ -35,6 +36,7 @@ import { useQueueSummary } from './upNext/useQueueSummary'
 export function UpNextScreen(): ReactElement {
   const { t, i18n } = useTranslation()
   const navigation = useNavigation()
+  const isLargeText = useIsLargeText()
   const { formatNumber } = useFormatter()
   const { connection, player, posts, sources, sync } = useAccountServices()
   const { listPostActions } = useQueueActions()
@@ -102,7 +104,7 @@ export function UpNextScreen(): ReactElement {
   return (
     <Screen
       title={t('upNext.title')}
-      subtitle={isEmpty ? undefined : summary.text}
+      subtitle={isEmpty || isLargeText ? undefined : summary.text}
       onBack={navigation.goBack}
       action={
         <IconButton label={t('upNext.excluded.open')} icon={Funnel} onPress={openExcludedPosts} />
@@ -124,7 +126,17 @@ export function UpNextScreen(): ReactElement {
           contentContainerStyle={LIST_CONTENT_STYLE}
           // Posts that return to the top, as after an undo, must come into view.
           maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={offlineBanner || null}
+          ListHeaderComponent={
+            <>
+              {/* In the fixed top bar, large text would leave the list no room. */}
+              {isLargeText && (
+                <AppText variant="caption" color="textSecondary">
+                  {summary.text}
+                </AppText>
+              )}
+              {offlineBanner}
+            </>
+          }
           ListFooterComponent={excludedPostsCard || null}
         />
       )}

@@ -17,7 +17,7 @@ import {
 } from '@/components'
 import type { Pronunciation } from '@/features/speech/editRules'
 import { useServices } from '@/services/ServicesContext'
-import { SPACING } from '@/theme'
+import { SPACING, useIsLargeText } from '@/theme'
 
 import { PronunciationForm } from './PronunciationForm'
 
@@ -26,6 +26,8 @@ const EMPTY_PRONUNCIATION: Pronunciation = { written: '', spoken: '' }
 export function PronunciationsSection(): ReactElement {
   const { t } = useTranslation()
   const { readingRules } = useServices()
+  const isLargeText = useIsLargeText()
+  const columnStyle = !isLargeText && styles.column
   const showSnackbar = useSnackbar()
   const pronunciations = useStore(readingRules, (rules) => rules.pronunciations)
   const [editedEntry, setEditedEntry] = useState<Pronunciation | null>(null)
@@ -67,13 +69,13 @@ export function PronunciationsSection(): ReactElement {
             hint={t('common.edit')}
             onPress={() => setEditedEntry(entry)}
             actions={[{ label: t('common.delete'), onPress: () => deleteEntry(entry) }]}
-            style={styles.entry}
+            style={[styles.entry, !isLargeText && styles.columns]}
           >
-            <AppText weight="medium" style={styles.column}>
+            <AppText weight="medium" style={columnStyle}>
               {entry.written}
             </AppText>
-            <Icon icon={ArrowRight} color="textSecondary" size={16} />
-            <AppText color="textSecondary" style={styles.column}>
+            {!isLargeText && <Icon icon={ArrowRight} color="textSecondary" size={16} />}
+            <AppText color="textSecondary" style={columnStyle}>
               {entry.spoken}
             </AppText>
           </Touchable>
@@ -104,11 +106,7 @@ export function PronunciationsSection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  entry: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: SPACING.md,
-    padding: SPACING.lg,
-  },
+  entry: { padding: SPACING.lg },
+  columns: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
   column: { flex: 1 },
 })

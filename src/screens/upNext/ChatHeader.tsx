@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { AppText, IconButton } from '@/components'
 import type { ChatQueue } from '@/features/playback/playOrder'
-import { SPACING } from '@/theme'
+import { SPACING, useIsLargeText } from '@/theme'
 
 import { SourceAvatar } from '../shared/SourceAvatar'
 import { useQueueActions } from './useQueueActions'
@@ -15,6 +15,7 @@ type ChatHeaderProps = { chatQueue: ChatQueue; waitingCount: number }
 
 export function ChatHeader({ chatQueue, waitingCount }: ChatHeaderProps): ReactElement {
   const { t } = useTranslation()
+  const isLargeText = useIsLargeText()
   const { skipBacklog } = useQueueActions()
   const { chatId, title } = chatQueue.source
   const summary = useQueueSummary(chatQueue.posts)
@@ -22,7 +23,7 @@ export function ChatHeader({ chatQueue, waitingCount }: ChatHeaderProps): ReactE
 
   return (
     <View style={styles.header}>
-      <SourceAvatar chatId={chatId} title={title} size={32} />
+      {!isLargeText && <SourceAvatar chatId={chatId} title={title} size={32} />}
       <View
         accessible
         role="heading"
