@@ -94,6 +94,7 @@ class Settings(JobSettings):
     progress_interval_seconds: PositiveFloat = 3
     telegram_timeout_seconds: PositiveFloat = 15
     poll_interval_seconds: PositiveFloat = 45
+    push_interval_seconds: PositiveFloat = 2
     album_delay_seconds: PositiveFloat = 3
     lease_duration_seconds: PositiveFloat = 15
     lease_wait_seconds: PositiveFloat = 6

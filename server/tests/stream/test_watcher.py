@@ -6,6 +6,7 @@ import pytest
 from telethon import functions
 
 from dev.simulator.content import build_photo
+from earshot.limits.sizes import MAX_PUSH_BURST
 from tests.support.sockets import get_texts
 from tests.support.waiting import wait_until
 
@@ -50,6 +51,49 @@ async def test_burst_of_posts_arrives_once_and_in_order(socket, channel):
         assert frame["afterCursor"] == cursor
         texts, cursor = texts + get_texts(frame["posts"]), frame["cursor"]
     assert texts == expected
+
+
+async def exhaust_push_burst(socket, chat):
+    for index in range(MAX_PUSH_BURST):
+        chat.publish(f"Post {index}")
+        await socket.receive("post.new")
+
+
+async def test_high_traffic_chat_does_not_cost_a_request_for_each_post(
+    start_server, account, group
+):
+    socket = await (await start_server(push_interval_seconds=600)).connect(account)
+    await socket.watch(group)
+    await exhaust_push_burst(socket, group)
+
+    group.mark_read(group.publish("Deferred").id)
+    await socket.receive("source.status")
+
+    assert len(account.get_requests(GET_HISTORY)) == MAX_PUSH_BURST
+
+
+async def test_deferred_post_is_pushed_without_another_update(start_server, account, channel):
+    socket = await (await start_server(push_interval_seconds=1)).connect(account)
+    await socket.watch(channel)
+    await exhaust_push_burst(socket, channel)
+
+    channel.publish("Deferred")
+
+    assert get_texts((await socket.receive("post.new"))["posts"]) == ["Deferred"]
+
+
+async def test_source_with_the_oldest_push_is_served_first(socket, account, channel, group):
+    await socket.watch(channel, group)
+    with account.hold_responses(GET_HISTORY):
+        channel.publish("First")
+        await wait_until(lambda: account.get_requests(GET_HISTORY))
+        channel.publish("Third")
+        group.publish("Second")
+        await socket.request("sources.list")
+
+    frames = [await socket.receive("post.new") for _ in range(3)]
+
+    assert [get_texts(frame["posts"]) for frame in frames] == [["First"], ["Second"], ["Third"]]
 
 
 async def test_post_published_during_a_fetch_is_pushed_after_it(socket, account, channel):

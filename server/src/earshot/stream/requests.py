@@ -33,7 +33,7 @@ class RequestDispatcher:
         self._reactions = ReactionService(
             session, services.rate_limiter, settings.reaction_interval_seconds
         )
-        self.watcher = SourceWatcher(self._reader, transport, settings.poll_interval_seconds)
+        self.watcher = SourceWatcher(self._reader, transport, settings)
 
     async def dispatch(self, frame: requests.AccountRequestFrame) -> replies.AnyServerFrame:
         """Return the final reply to `frame`."""

@@ -15,6 +15,8 @@ from earshot.settings import Settings
 from earshot.stream.client_frames import AnyClientFrame, ClientFrame, RequestFrame
 from earshot.stream.server_frames import AnyServerFrame, ErrorFrame
 
+FRAME_BURST_SECONDS = 2
+
 
 class SocketClosedError(Exception):
     """The phone disconnected, or stopped reading."""
@@ -24,7 +26,9 @@ class FrameTransport:
     def __init__(self, websocket: WebSocket, settings: Settings) -> None:
         self._websocket = websocket
         self._settings = settings
-        self._frame_budget = TokenBucket(settings.frames_per_second)
+        self._frame_budget = TokenBucket(
+            settings.frames_per_second, settings.frames_per_second * FRAME_BURST_SECONDS
+        )
         self._next_message: Message | None = None
 
     async def receive(self) -> AnyClientFrame:

@@ -15,6 +15,7 @@ class WatchedSource:
     status: SourceStatus | None = None
     sent_status: SourceStatus | None = None
     top_message_id: int = 0
+    pushed_at: float = 0
 
     has_new_messages: bool = False
     is_status_stale: bool = False
@@ -24,6 +25,11 @@ class WatchedSource:
     @property
     def is_unavailable(self) -> bool:
         return self.status is not None and not self.status.is_available
+
+    @property
+    def needs_fetch(self) -> bool:
+        """True if a push is due that takes a request to Telegram."""
+        return (self.has_new_messages and self.credit > 0) or bool(self.edited_ids)
 
     def record_message(self, message_id: int) -> None:
         """Note that `message_id` exists. Only history, never an update, advances the cursor."""

@@ -4,12 +4,16 @@ import asyncio
 from collections.abc import Callable, Iterator, Sequence, Set
 from contextlib import contextmanager, suppress
 from functools import partial
+from time import monotonic
 from typing import Any
 
 import structlog
 
 from earshot.errors import ErrorCode
+from earshot.limits.sizes import MAX_PUSH_BURST
+from earshot.limits.token_bucket import TokenBucket
 from earshot.posts.reader import Position, PostReader
+from earshot.settings import Settings
 from earshot.sources.schemas import SourceRef, SourceStatus
 from earshot.sources.statuses import build_unavailable_status, fetch_statuses
 from earshot.stream.client_frames import SourceCursor
@@ -37,12 +41,13 @@ logger = structlog.get_logger()
 class SourceWatcher:
     """Updates and polls only set flags, so a slow phone delays frames without queueing them."""
 
-    def __init__(
-        self, reader: PostReader, transport: FrameTransport, poll_interval_seconds: float
-    ) -> None:
+    def __init__(self, reader: PostReader, transport: FrameTransport, settings: Settings) -> None:
         self._reader = reader
         self._transport = transport
-        self._poll_interval_seconds = poll_interval_seconds
+        self._poll_interval_seconds = settings.poll_interval_seconds
+        self._push_interval_seconds = settings.push_interval_seconds
+        # A request for each message of a high-traffic chat would cause a flood wait.
+        self._push_budget = TokenBucket(1 / settings.push_interval_seconds, MAX_PUSH_BURST)
         self._sources: dict[int, WatchedSource] = {}
         self._has_changes = asyncio.Event()
         # Keeps a source's pages in cursor order, between replies and pushes.
@@ -67,8 +72,11 @@ class SourceWatcher:
         loop = asyncio.get_running_loop()
         next_poll_time = loop.time() + self._poll_interval_seconds
         while True:
+            deadline = next_poll_time
+            if any(source.needs_fetch for source in self._sources.values()):
+                deadline = min(deadline, loop.time() + self._push_interval_seconds)
             with suppress(TimeoutError):
-                async with asyncio.timeout_at(next_poll_time):
+                async with asyncio.timeout_at(deadline):
                     await self._has_changes.wait()
             async with self._lock:
                 self._has_changes.clear()
@@ -108,15 +116,18 @@ class SourceWatcher:
     async def _push_changes(self) -> None:
         with _defer_to_next_poll():
             await self._refresh_statuses()
+        due_sources = [source for source in self._sources.values() if source.needs_fetch]
+        for source in sorted(due_sources, key=lambda source: source.pushed_at):
+            if not self._push_budget.try_consume():
+                break
+            source.pushed_at = monotonic()
+            with _defer_to_next_poll():
+                await self._send_new_posts(source, partial(PostNewFrame, type="post.new"))
+            with _defer_to_next_poll():
+                await self._push_edits(source)
         for source in self._sources.values():
-            if source.has_new_messages:
-                with _defer_to_next_poll():
-                    await self._send_new_posts(source, partial(PostNewFrame, type="post.new"))
             if source.deleted_ids:
                 await self._push_deletions(source)
-            if source.edited_ids:
-                with _defer_to_next_poll():
-                    await self._push_edits(source)
             if source.status is not source.sent_status:
                 await self._push_status(source)
 
