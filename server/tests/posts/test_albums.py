@@ -111,14 +111,14 @@ async def test_caption_is_not_lost_after_its_album_was_sent(socket, channel):
 
 @settings(derandomize=True, database=None, deadline=None)
 @given(st.lists(st.sampled_from([None, 1, 2, 3]), max_size=40), st.integers(0, 45))
-def test_runs_are_a_prefix_that_divides_no_album(album_ids, horizon_seconds):
+def test_runs_are_a_prefix_that_divides_no_album(album_ids, elapsed_seconds):
     messages = [
         SimpleNamespace(id=index, grouped_id=album_id, date=SENT_AT + timedelta(seconds=index))
         for index, album_id in enumerate(album_ids)
     ]
-    horizon = SENT_AT + timedelta(seconds=horizon_seconds)
+    known_until = SENT_AT + timedelta(seconds=elapsed_seconds)
 
-    runs = split_complete_runs(messages, horizon, timedelta(seconds=3))
+    runs = split_complete_runs(messages, known_until, timedelta(seconds=3))
 
     prefix = [message for run in runs for message in run]
     assert prefix == messages[: len(prefix)]

@@ -4,7 +4,6 @@ from typing import Any
 
 from telethon.tl import functions, types
 
-from dev.simulator.chat import Chat
 from dev.simulator.errors import SimulatedRpcError
 from dev.simulator.handlers.peers import build_entities, resolve_chat
 from dev.simulator.session import Connection
@@ -18,37 +17,6 @@ def get_channels(connection: Connection, request: Any) -> types.messages.Chats:
 def get_groups(connection: Connection, request: Any) -> types.messages.Chats:
     chats = [resolve_chat(connection, types.InputPeerChat(chat_id)) for chat_id in request.id]
     return types.messages.Chats(build_entities(connection, chats))
-
-
-def _build_full_fields(chat: Chat) -> dict[str, Any]:
-    return {
-        "id": chat.bare_id,
-        "about": "",
-        "notify_settings": types.PeerNotifySettings(),
-        "available_reactions": types.ChatReactionsAll() if chat.allows_reactions else None,
-    }
-
-
-def get_full_channel(connection: Connection, request: Any) -> types.messages.ChatFull:
-    chat = resolve_chat(connection, request.channel)
-    full_channel = types.ChannelFull(
-        read_inbox_max_id=chat.read_inbox_max_id,
-        read_outbox_max_id=0,
-        unread_count=chat.unread_count,
-        chat_photo=types.PhotoEmpty(0),
-        bot_info=[],
-        pts=chat.update_log.pts,
-        **_build_full_fields(chat),
-    )
-    return types.messages.ChatFull(full_channel, build_entities(connection, [chat]), [])
-
-
-def get_full_group(connection: Connection, request: Any) -> types.messages.ChatFull:
-    chat = resolve_chat(connection, types.InputPeerChat(request.chat_id))
-    full_group = types.ChatFull(
-        participants=types.ChatParticipantsForbidden(chat.bare_id), **_build_full_fields(chat)
-    )
-    return types.messages.ChatFull(full_group, build_entities(connection, [chat]), [])
 
 
 def get_file(connection: Connection, request: Any) -> types.upload.File:
@@ -79,8 +47,6 @@ def click_sponsored_message(connection: Connection, request: Any) -> bool:
 HANDLERS = {
     functions.channels.GetChannelsRequest: get_channels,
     functions.messages.GetChatsRequest: get_groups,
-    functions.channels.GetFullChannelRequest: get_full_channel,
-    functions.messages.GetFullChatRequest: get_full_group,
     functions.upload.GetFileRequest: get_file,
     functions.messages.GetSponsoredMessagesRequest: get_sponsored_messages,
     functions.messages.ViewSponsoredMessageRequest: view_sponsored_message,

@@ -49,17 +49,7 @@ def get_reactions(connection: Connection, request: Any) -> Any:
     return _build_updates(connection, chat, messages)
 
 
-def get_app_config(_connection: Connection, _request: Any) -> types.help.AppConfig:
-    limits = {
-        "reactions_user_max_default": _DEFAULT_REACTION_LIMIT,
-        "reactions_user_max_premium": _PREMIUM_REACTION_LIMIT,
-    }
-    values = [types.JsonObjectValue(key, types.JsonNumber(value)) for key, value in limits.items()]
-    return types.help.AppConfig(hash=1, config=types.JsonObject(values))
-
-
 HANDLERS = {
     functions.messages.SendReactionRequest: send_reaction,
     functions.messages.GetMessagesReactionsRequest: get_reactions,
-    functions.help.GetAppConfigRequest: get_app_config,
 }

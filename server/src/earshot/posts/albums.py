@@ -24,12 +24,12 @@ def group_albums(messages: Sequence[Any]) -> list[list[Any]]:
 
 
 def split_complete_runs(
-    messages: Sequence[Any], horizon: datetime, delay: timedelta
+    messages: Sequence[Any], known_until: datetime, delay: timedelta
 ) -> list[Sequence[Any]]:
     """Split `messages` wherever a cursor can stand without dividing an album.
 
     The runs stop before an album that could still grow: one whose last member was sent within
-    `delay` of `horizon`, the time up to which all messages are known.
+    `delay` of `known_until`, the time up to which all messages are known.
     """
     sizes = Counter(message.grouped_id for message in messages)
     last_indexes = {m.grouped_id: index for index, m in enumerate(messages) if m.grouped_id}
@@ -37,7 +37,7 @@ def split_complete_runs(
         if (
             sizes[album_id] < MAX_ALBUM_SIZE
             and len(messages) - index <= MAX_INTERLEAVED_MESSAGES
-            and abs(horizon - messages[index].date) < delay
+            and abs(known_until - messages[index].date) < delay
         ):
             last_indexes[album_id] = len(messages)
 

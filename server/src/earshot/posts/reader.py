@@ -89,8 +89,8 @@ class PostReader:
             page = await fetch_history(self.telegram, source, cursor)
             batch.extend(page)
             is_at_end = not page.messages or page.messages[-1].id >= top_message_id
-            horizon = datetime.now(UTC) if is_at_end else page.messages[-1].date
-            runs = split_complete_runs(batch.messages, horizon, self.album_delay)
+            known_until = datetime.now(UTC) if is_at_end else page.messages[-1].date
+            runs = split_complete_runs(batch.messages, known_until, self.album_delay)
             if runs or is_at_end:
                 return batch, runs, is_at_end
             cursor = page.messages[-1].id
