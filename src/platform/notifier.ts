@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '@/utils/emitter'
 
+/** Android renders `title` and `body` as HTML, so they must not contain a user's text. */
 export interface BatchNotification {
   title: string
   body: string
