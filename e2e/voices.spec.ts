@@ -81,7 +81,7 @@ for (const { engine, name, refusal, expectedRequest } of PROVIDERS) {
     expect(await countPlayedClips(app)).toBe(0)
   })
 
-  test(`a ${name} key that was revoked after its check is shown as refused`, async ({
+  test(`the ${name} key that was revoked after its check is shown as refused`, async ({
     app,
     page,
   }) => {
@@ -93,7 +93,7 @@ for (const { engine, name, refusal, expectedRequest } of PROVIDERS) {
     await expect(page.getByText(refusal, { exact: true }).first()).toBeVisible()
   })
 
-  test(`acceptance 9: a ${name} profile is tested with its settings and survives a restart`, async ({
+  test(`acceptance 9: a profile on ${name} is tested with its settings and survives a restart`, async ({
     app,
     page,
   }) => {

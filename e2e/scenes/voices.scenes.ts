@@ -68,7 +68,9 @@ export const scenes: Scene[] = [
       await selectRadio(app, 'Azure')
       await app.getButton('Save').click()
       await app.getButton('Test').click()
-      await expect(app.getButton('Dismiss')).toBeVisible()
+      await expect(
+        app.page.getByText('You haven’t added your Azure key yet.').first()
+      ).toBeVisible()
     },
   },
   {

@@ -7,7 +7,7 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 
-import { Banner, Button, Card, ConfirmSheet, Row, Screen, useSnackbar } from '@/components'
+import { Button, Card, ConfirmSheet, Row, Screen, useSnackbar } from '@/components'
 import { CloudError } from '@/features/voices/cloud/CloudError'
 import { formatFailure } from '@/features/voices/formatVoice'
 import { createKeyFormSchema, type Credentials } from '@/features/voices/providerKey'
@@ -29,7 +29,7 @@ export function ProviderKeyScreen(): ReactElement {
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false)
   const provider = t(`voices.engines.${engine}`)
 
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(createKeyFormSchema(engine)),
     values: { apiKey: storedKey?.apiKey ?? '', region: storedKey?.region ?? '' },
   })
@@ -42,6 +42,8 @@ export function ProviderKeyScreen(): ReactElement {
       showSnackbar({
         message: t(credentials ? 'voices.key.saved' : 'voices.key.removed', { provider }),
       }),
+    // Focusing scrolls the field and its error into view.
+    onError: () => setFocus('apiKey'),
     gcTime: 0,
   })
   const submit = handleSubmit((credentials) => mutate(credentials))
@@ -50,7 +52,7 @@ export function ProviderKeyScreen(): ReactElement {
     if (isSuccess) navigation.goBack()
   }, [isSuccess, navigation])
 
-  function getProblem(): string | null {
+  function getCheckError(): string | null {
     if (isPending) return null
     if (!error) return storedKey?.valid === false ? formatFailure(t, engine, 'keyRefused') : null
     if (!(error instanceof CloudError)) return t('voices.key.storeFailed')
@@ -58,7 +60,6 @@ export function ProviderKeyScreen(): ReactElement {
     if (engine === 'cloudB' && error.failure === 'unreachable') return t('voices.key.noSuchRegion')
     return formatFailure(t, engine, error.failure)
   }
-  const problem = getProblem()
 
   return (
     <Screen
@@ -68,8 +69,7 @@ export function ProviderKeyScreen(): ReactElement {
         <Button label={t('voices.key.check')} isBusy={isPending} onPress={() => void submit()} />
       }
     >
-      {problem && <Banner tone="danger" message={problem} />}
-      <KeyFields engine={engine} control={control} />
+      <KeyFields engine={engine} control={control} checkError={getCheckError()} />
       <KeyDirections engine={engine} />
       {storedKey && (
         <Card>

@@ -58,7 +58,7 @@ export function VoiceEditorScreen(): ReactElement {
       title={t(profile ? 'voices.editTitle' : 'voices.newTitle')}
       onBack={() => navigation.goBack()}
       action={<Button label={t('common.save')} variant="text" onPress={() => void submit()} />}
-      footer={<TestButton key={options.engine} options={options} />}
+      footer={<TestButton options={options} />}
     >
       <Controller
         control={control}

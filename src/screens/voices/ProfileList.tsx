@@ -6,13 +6,14 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 
-import { Card, ConfirmSheet, MenuSheet, RadioRow, type MenuItem } from '@/components'
-import { formatProfile } from '@/features/voices/formatVoice'
+import { Card, ConfirmSheet, MenuSheet, type MenuItem } from '@/components'
 import type { VoiceProfile } from '@/features/voices/voiceProfile'
 import { useServices } from '@/services/ServicesContext'
 
+import { ProfileRow } from './ProfileRow'
+
 export function ProfileList(): ReactElement {
-  const { t, i18n } = useTranslation()
+  const { t } = useTranslation()
   const navigation = useNavigation()
   const { profiles } = useServices()
   const allProfiles = useStore(profiles.state, (state) => state.profiles)
@@ -41,11 +42,9 @@ export function ProfileList(): ReactElement {
     <>
       <Card radioGroupLabel={t('voices.profiles')}>
         {allProfiles.map((profile) => (
-          <RadioRow
+          <ProfileRow
             key={profile.id}
-            title={profile.name}
-            subtitle={formatProfile(t, profile, i18n.language)}
-            isSelected={profile.isActive}
+            profile={profile}
             onSelect={() => profiles.activate(profile.id)}
             button={{
               label: t('common.moreOptions', { name: profile.name }),

@@ -4,9 +4,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 
-import { BottomSheet, Card, RadioRow, Row, useCloseSheet, type SheetProps } from '@/components'
-import { formatProfile } from '@/features/voices/formatVoice'
+import { BottomSheet, Card, Row, useCloseSheet, type SheetProps } from '@/components'
 import { useServices } from '@/services/ServicesContext'
+
+import { ProfileRow } from './ProfileRow'
 
 export function VoiceProfileSheet(props: Omit<SheetProps, 'title'>): ReactElement {
   const { t } = useTranslation()
@@ -18,7 +19,7 @@ export function VoiceProfileSheet(props: Omit<SheetProps, 'title'>): ReactElemen
 }
 
 function ProfileChoices(): ReactElement {
-  const { t, i18n } = useTranslation()
+  const { t } = useTranslation()
   const navigation = useNavigation()
   const closeSheet = useCloseSheet()
   const { profiles } = useServices()
@@ -33,11 +34,9 @@ function ProfileChoices(): ReactElement {
     <>
       <Card radioGroupLabel={t('voices.voice')}>
         {allProfiles.map((profile) => (
-          <RadioRow
+          <ProfileRow
             key={profile.id}
-            title={profile.name}
-            subtitle={formatProfile(t, profile, i18n.language)}
-            isSelected={profile.isActive}
+            profile={profile}
             onSelect={() => selectProfile(profile.id)}
           />
         ))}
