@@ -20,7 +20,8 @@ export function AccessibilityProvider({ children }: AccessibilityProviderProps):
 
   return (
     <AnnounceContext value={announcer.announce}>
-      <View onMagicTap={() => player?.toggle()} style={styles.root}>
+      {/* A flattened view has no native view to receive the gesture. */}
+      <View collapsable={false} onMagicTap={() => player?.toggle()} style={styles.root}>
         {children}
       </View>
     </AnnounceContext>
