@@ -15,7 +15,10 @@ function getQueuedCount(app: AppDriver) {
 test('dragging a handle changes the play order', async ({ app, page }) => {
   await app.openWithSources(['World Briefing', 'Tech Daily', 'Running Club'])
   await app.openTab('Sources')
-  await page.getByTestId('dragHandle:Running Club').hover()
+  // The list accepts a drag once it has measured its rows, which it then positions absolutely.
+  const handle = page.getByTestId('dragHandle:Running Club')
+  await expect(page.locator('[style*="position: absolute"]', { has: handle }).last()).toBeVisible()
+  await handle.hover()
   const target = (await page.getByTestId('dragHandle:World Briefing').boundingBox())!
 
   await page.mouse.down()

@@ -25,6 +25,18 @@ export function getErrorCode(error: unknown): ApiErrorCode {
   return error instanceof ApiError ? error.code : 'internalError'
 }
 
+const FINAL_CODES: readonly ApiErrorCode[] = [
+  'accountFrozen',
+  'invalidRequest',
+  'notFound',
+  'sourceUnavailable',
+]
+
+/** Whether sending the same operation again would be refused again. */
+export function isFinalRefusal(error: unknown): boolean {
+  return FINAL_CODES.includes(getErrorCode(error))
+}
+
 /** Returns the time until `error` allows a retry, or 0 if it sets no deadline. */
 export function getRetryDelayMs(error: unknown, clock: Clock): number {
   const retryAtMs = error instanceof ApiError ? error.retryAtMs : null

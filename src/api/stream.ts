@@ -8,7 +8,7 @@ import type { ServerFrame } from './generated'
 import { zServerFrame } from './generated/zod.gen'
 
 export const SILENCE_TIMEOUT_MS = 10 * SECOND_MS
-// Both stay below the server's limits, which are 16 requests and 30 frames a second.
+// Both stay below the server's limits, which are 32 requests and 30 frames a second.
 const MAX_REQUESTS_IN_FLIGHT = 12
 const MAX_REQUESTS_PER_SECOND = 25
 

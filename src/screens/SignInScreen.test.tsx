@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
+import { DeviceEventEmitter } from 'react-native'
 
 import { renderApp } from '../../test/renderApp'
 import { startApp } from '../../test/startApp'
@@ -79,6 +80,15 @@ it('keeps the number for correction after Change number', async () => {
   await pressButton('Change number')
 
   expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('202 555 0100')
+})
+
+it('hides the introduction while the keyboard needs its room', async () => {
+  await renderSignIn()
+  expect(screen.getByRole('heading')).toBeOnTheScreen()
+
+  await act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }))
+
+  expect(screen.queryByRole('heading')).toBeNull()
 })
 
 it('names countries in the interface language', async () => {

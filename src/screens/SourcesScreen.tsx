@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next'
 import { useAnimatedRef } from 'react-native-reanimated'
 import { shallow } from 'zustand/vanilla/shallow'
 
-import { Button, Screen } from '@/components'
+import { Button, IconButton, Screen } from '@/components'
 import { listChoices, regroupDraft } from '@/features/sources/selectionDraft'
+import { useIsLargeText } from '@/theme'
 
 import { EmptyListing } from './sources/ListingStates'
 import type { ListItem } from './sources/listItems'
@@ -52,15 +53,7 @@ export function SourcesScreen(): ReactElement {
       title={t('common.tabs.Sources')}
       isScrollable={false}
       action={
-        !isGrouped &&
-        draft.selectedIds.length > 1 && (
-          <Button
-            label={t('sources.reorder')}
-            variant="text"
-            icon={ArrowUpDown}
-            onPress={showPlayOrder}
-          />
-        )
+        !isGrouped && draft.selectedIds.length > 1 && <ReorderButton onPress={showPlayOrder} />
       }
       footer={
         <SaveControls choices={choices} isSearching={query !== ''} onFinish={finishEditing} />
@@ -76,5 +69,17 @@ export function SourcesScreen(): ReactElement {
       />
       <SourceSheets openSheet={openSheet} draft={draft} editor={editor} />
     </Screen>
+  )
+}
+
+type ReorderButtonProps = { onPress(): void }
+
+function ReorderButton({ onPress }: ReorderButtonProps): ReactElement {
+  const { t } = useTranslation()
+  const buttonProps = { label: t('sources.reorder'), icon: ArrowUpDown, onPress }
+  return useIsLargeText() ? (
+    <IconButton {...buttonProps} />
+  ) : (
+    <Button {...buttonProps} variant="text" />
   )
 }

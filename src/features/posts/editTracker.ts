@@ -1,4 +1,4 @@
-import { getErrorCode } from '@/api/ApiError'
+import { isFinalRefusal } from '@/api/ApiError'
 import { createConnectedTask } from '@/api/connectedTask'
 import type { Post, SourceStatus } from '@/api/generated'
 import { MINUTE_MS } from '@/utils/duration'
@@ -68,7 +68,7 @@ export function createEditTracker(
   async function checkChats(): Promise<void> {
     for (const [chatId, editRevision] of [...dueChecks]) {
       await checkChat(chatId).catch((error: unknown) => {
-        if (getErrorCode(error) !== 'sourceUnavailable') throw error
+        if (!isFinalRefusal(error)) throw error
       })
       cursors.update(chatId, { editRevision })
       if (dueChecks.get(chatId) === editRevision) dueChecks.delete(chatId)

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { createStore } from 'zustand/vanilla'
 
-import { ApiError, getErrorCode, getRetryDelayMs } from '@/api/ApiError'
+import { ApiError, getErrorCode, getRetryDelayMs, isFinalRefusal } from '@/api/ApiError'
 import { createConnectedTask } from '@/api/connectedTask'
 import type { Post } from '@/api/generated'
 import type { SyncContext } from '@/features/posts/syncContext'
@@ -12,7 +12,6 @@ import { SECOND_MS } from '@/utils/duration'
 import { createEmitter } from '@/utils/emitter'
 import type { ReadonlyStore } from '@/utils/store'
 
-import { isFinalRefusal } from './refusals'
 import type { Outbox, ReactionSettlement } from './types'
 
 export const REACTION_INTERVAL_MS = 5 * SECOND_MS

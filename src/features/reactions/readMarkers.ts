@@ -1,11 +1,10 @@
 import { z } from 'zod'
 
+import { isFinalRefusal } from '@/api/ApiError'
 import { createConnectedTask } from '@/api/connectedTask'
 import type { SyncContext } from '@/features/posts/syncContext'
 import { sleep, type CancelTimer } from '@/platform/clock'
 import { SECOND_MS } from '@/utils/duration'
-
-import { isFinalRefusal } from './refusals'
 
 export const READ_MARKER_DEBOUNCE_MS = 3 * SECOND_MS
 const KEY_PREFIX = 'readMarker:'

@@ -20,6 +20,7 @@ import { getFieldError } from './errorMessages'
 import { Introduction } from './Introduction'
 import { RequestBanner } from './RequestBanner'
 import { ServerSheet } from './ServerSheet'
+import { useIsKeyboardVisible } from './useIsKeyboardVisible'
 import { useSignInRequest } from './useSignInRequest'
 
 const MAX_PHONE_LENGTH = 40
@@ -28,6 +29,7 @@ const TOP_PADDING_FRACTION = 0.08
 export function PhoneStep(): ReactElement {
   const { t } = useTranslation()
   const { colors } = useTheme()
+  const isKeyboardVisible = useIsKeyboardVisible()
   const { height } = useWindowDimensions()
   const { appSettings, auth, platform } = useServices()
   const settings = useStore(appSettings)
@@ -76,7 +78,7 @@ export function PhoneStep(): ReactElement {
         />
       }
     >
-      <Introduction />
+      {!isKeyboardVisible && <Introduction />}
       <TextField
         label={t('signIn.phone.label')}
         value={input.text}

@@ -8,7 +8,7 @@ import Sortable from 'react-native-sortables'
 import { LIST_CONTENT_STYLE, SearchField, SectionHeader } from '@/components'
 import { reorderGroup, type SelectionDraft } from '@/features/sources/selectionDraft'
 import { useServices } from '@/services/ServicesContext'
-import { SPACING } from '@/theme'
+import { MIN_TARGET_SIZE, SPACING } from '@/theme'
 import { foldText } from '@/utils/foldText'
 
 import { buildListItems, type ListItem, type RowItem } from './listItems'
@@ -97,6 +97,7 @@ export function SourceList(props: SourceListProps): ReactElement {
                 keyExtractor={getItemKey}
                 customHandle
                 dragActivationDelay={0}
+                dragActivationFailOffset={MIN_TARGET_SIZE}
                 overDrag="vertical"
                 activeItemScale={1.02}
                 inactiveItemOpacity={1}
