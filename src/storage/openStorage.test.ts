@@ -23,6 +23,13 @@ test('changes of one synchronous run share a transaction, across scopes', async 
   expect(keyValueStore.transactions).toEqual([['account/a', 'app/b']])
 })
 
+test('a transaction lists its keys in the order of their last change', async () => {
+  const { scope, keyValueStore } = await setUp()
+  for (const key of ['cursor', 'post', 'cursor']) scope.set(key, 1)
+  await scope.flush()
+  expect(keyValueStore.transactions).toEqual([['account/post', 'account/cursor']])
+})
+
 test('a read sees a change that is not on disk yet', async () => {
   const { scope, keyValueStore } = await setUp()
   keyValueStore.beforeWrite = throwDiskFull

@@ -65,6 +65,8 @@ export function createWriteQueue({
     status,
     pendingChanges,
     enqueue(key, json) {
+      // Keys keep the order of their last change, for a store that must divide a large write.
+      pendingChanges.delete(key)
       pendingChanges.set(key, json)
       // Starting in a microtask gathers the rest of the caller's changes into the transaction.
       drainPromise ??= Promise.resolve().then(drain)
