@@ -20,8 +20,13 @@ export function findControlFaults(page: Page): Promise<string[]> {
     const selector = [...roleSelectors, 'input', 'textarea', '[tabindex="0"]'].join()
     const root = [...document.querySelectorAll('[role="dialog"]')].pop() ?? document
 
+    // A scroll view takes keyboard focus, as axe requires, but is not a control.
+    const isScrollView = (element: HTMLElement) =>
+      !element.role && element.matches('div') && getComputedStyle(element).overflowY === 'auto'
+
     return [...root.querySelectorAll<HTMLElement>(selector)]
       .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
+      .filter((element) => !isScrollView(element))
       .flatMap((element) => {
         const role = element.role ?? (element.matches('input, textarea') ? 'textbox' : '')
         const state = requiredStates[role]

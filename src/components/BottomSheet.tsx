@@ -31,6 +31,9 @@ import { createThemedStyles, MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADIUS, SPAC
 import { AppText } from './AppText'
 import { IconButton } from './IconButton'
 
+/** Past this scale a long word would not fit beside the close button. */
+const MAX_TITLE_FONT_SCALE = 1.6
+
 type CloseSheet = (followUp?: () => void) => void
 
 const CloseSheetContext = createContext<CloseSheet | null>(null)
@@ -153,7 +156,7 @@ const SheetContent = memo(
             role="heading"
             variant="heading"
             numberOfLines={3}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             style={styles.fill}
           >
             {title}

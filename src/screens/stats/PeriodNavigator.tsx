@@ -64,5 +64,5 @@ export function PeriodNavigator({
 
 const styles = StyleSheet.create({
   line: { alignItems: 'center', flexDirection: 'row', margin: -SPACING.md },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.sm },
 })
