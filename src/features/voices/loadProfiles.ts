@@ -2,6 +2,7 @@ import { v7 as createTimeOrderedId } from 'uuid'
 import { shallow } from 'zustand/vanilla/shallow'
 import { createStore } from 'zustand/vanilla'
 
+import { LOCALES } from '@/i18n/locale'
 import type { AppContext } from '@/services/context'
 import type { Unsubscribe } from '@/utils/emitter'
 import type { ReadonlyStore } from '@/utils/store'
@@ -92,7 +93,23 @@ export async function loadProfiles({ storage, platform, i18n }: AppContext): Pro
     }
   }
 
+  /** The first-run profile follows the interface language until the user renames it. */
+  function translateDefaultName(): void {
+    const defaultNames: string[] = LOCALES.map((lng) =>
+      i18n.t('voices.defaultProfileName', { lng })
+    )
+    const { name } = getDefaultForm()
+    saveProfiles(
+      getProfiles().map((profile) =>
+        profile.name !== name && defaultNames.includes(profile.name)
+          ? { ...profile, name }
+          : profile
+      )
+    )
+  }
+
   saveProfiles(storedProfiles)
+  i18n.on('languageChanged', translateDefaultName)
 
   return {
     state,

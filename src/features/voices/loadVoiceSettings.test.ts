@@ -10,6 +10,7 @@ async function loadSettings() {
   return {
     ...settings,
     platform,
+    appSettings: appContext.appSettings,
     createProfile: (name: string) =>
       settings.profiles.create({ ...settings.profiles.getDefaultForm(), name }),
     listNames: () => settings.profiles.state.getState().profiles.map(({ name }) => name),
@@ -33,6 +34,13 @@ describe('profiles', () => {
     profiles.activate(createProfile('Commute'))
     createProfile('Kitchen')
     expect((await reload()).profiles.state.getState()).toEqual(profiles.state.getState())
+  })
+
+  test('only the default name follows the interface language', async () => {
+    const { appSettings, createProfile, listNames } = await loadSettings()
+    createProfile('Commute')
+    appSettings.setState({ locale: 'ja' })
+    expect(listNames()).toEqual(['端末の音声', 'Commute'])
   })
 
   test('deleting the active one activates the first', async () => {

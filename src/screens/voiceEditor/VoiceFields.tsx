@@ -43,9 +43,10 @@ export function VoiceFields({ options, onChange }: VoiceFieldsProps): ReactEleme
     detail: voice.gender ? t(`voices.genders.${voice.gender}`) : undefined,
   }))
   const voiceOption = voiceOptions.find(({ value }) => value === voiceName) ?? automaticOption
+  const collator = new Intl.Collator(i18n.language)
   const languageOptions = listLanguageChoices(voices, language)
     .map((tag) => ({ value: tag, label: formatLanguage(t, tag), keywords: tag }))
-    .sort((first, second) => first.label.localeCompare(second.label, i18n.language))
+    .sort((first, second) => collator.compare(first.label, second.label))
   const hasNoVoice = voiceChoices.length === 0 && !isLoading && !failure
   const needsGenderNote = voiceChoices.length > 0 && isGenderUnavailable(voices, options)
 

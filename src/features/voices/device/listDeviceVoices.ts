@@ -17,7 +17,7 @@ function getRank(voice: DeviceVoice): number {
 export async function listDeviceVoices(deviceSpeech: DeviceSpeech): Promise<Voice[]> {
   return (await deviceSpeech.listVoices())
     .filter((voice) => !voice.requiresNetwork)
-    .sort((first, second) => getRank(second) - getRank(first) || first.id.localeCompare(second.id))
+    .sort((first, second) => getRank(second) - getRank(first) || (first.id < second.id ? -1 : 1))
     .map(({ id, name, language, gender }) => ({
       id,
       displayName: name === id ? null : name,
