@@ -69,7 +69,7 @@ export function CaughtUp({ lastChatId }: CaughtUpProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1 },
+  viewport: { flex: 1, marginBottom: SPACING.sm },
   content: { flexGrow: 1 },
   sponsored: { paddingBottom: SPACING.md, paddingHorizontal: SPACING.lg },
 })

@@ -9,7 +9,7 @@ import { usePlayerLayout } from './layout'
 import { SettingChips } from './SettingChips'
 import { TransportControls } from './TransportControls'
 
-const CONTROL_COLUMN_WIDTH = 304
+const CONTROL_COLUMN_WIDTH = 320
 
 type PlayerFrameProps = { post: Post | null; children: ReactNode }
 

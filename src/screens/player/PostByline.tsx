@@ -61,7 +61,7 @@ export function PostByline({ post }: PostBylineProps): ReactElement {
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.text}
       >
-        <AppText variant="caption" weight="semiBold">
+        <AppText variant="caption" weight="semiBold" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {post.sender}
         </AppText>
         {` · ${time}`}

@@ -12,8 +12,9 @@ import { Chip, VerticalGradient } from '@/components'
 import { isSamePost } from '@/features/playback/position'
 import { isHeadline } from '@/features/playback/types'
 import { useAccountServices } from '@/services/ServicesContext'
-import { FLOATING_SHADOW, SPACING, useTheme } from '@/theme'
+import { FLOATING_SHADOW, SPACING, useIsLargeText, useTheme } from '@/theme'
 
+import { CollapsibleChip } from './CollapsibleChip'
 import { PostAttachments } from './PostAttachments'
 import { PostParagraph } from './PostParagraph'
 import { SponsoredSlot } from './SponsoredSlot'
@@ -32,6 +33,7 @@ type PostTextProps = { post: Post }
 export function PostText({ post }: PostTextProps): ReactElement {
   const { t } = useTranslation()
   const { colors } = useTheme()
+  const isLargeText = useIsLargeText()
   const { player, posts } = useAccountServices()
   const segments = usePlayerState((state) => state.segments)
   const isHeadlineOnly = usePlayerState(isHeadline)
@@ -90,9 +92,10 @@ export function PostText({ post }: PostTextProps): ReactElement {
         bottomColor={colors.background}
         style={styles.fade}
       />
-      <View style={styles.overlay}>
+      <View style={[styles.overlay, isLargeText && styles.cornerOverlay]}>
         {!isFollowing && (
-          <Chip
+          <CollapsibleChip
+            isCollapsed={isLargeText || isHeadlineOnly}
             label={t('player.follow')}
             icon={LocateFixed}
             onPress={resume}
@@ -100,7 +103,8 @@ export function PostText({ post }: PostTextProps): ReactElement {
           />
         )}
         {isHeadlineOnly && (
-          <Chip
+          <CollapsibleChip
+            isCollapsed={isLargeText}
             label={t('player.playFullPost')}
             icon={TextAlignStart}
             onPress={player.playFullPost}
@@ -127,5 +131,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: SPACING.lg,
   },
+  cornerOverlay: { justifyContent: 'flex-end' },
   floatingButton: { boxShadow: FLOATING_SHADOW, flexShrink: 1 },
 })

@@ -5,7 +5,7 @@ import Layers from 'lucide-react-native/icons/layers'
 import MicVocal from 'lucide-react-native/icons/mic-vocal'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { Chip } from '@/components'
@@ -14,7 +14,10 @@ import { selectActiveProfile } from '@/features/voices/voiceProfile'
 import { SpeedSheet } from '@/screens/voices/SpeedSheet'
 import { VoiceProfileSheet } from '@/screens/voices/VoiceProfileSheet'
 import { useServices } from '@/services/ServicesContext'
-import { SPACING } from '@/theme'
+import { SPACING, useIsLargeText } from '@/theme'
+
+import { CollapsibleChip } from './CollapsibleChip'
+import { usePlayerLayout } from './layout'
 
 export function SettingChips(): ReactElement {
   const { t, i18n } = useTranslation()
@@ -23,39 +26,37 @@ export function SettingChips(): ReactElement {
   const profile = useStore(profiles.state, selectActiveProfile)
   const mode = useStore(modeSettings, (settings) => settings.mode)
   const [openSheet, setOpenSheet] = useState<'profile' | 'speed' | null>(null)
+  const isLargeText = useIsLargeText()
+  const { isCompact } = usePlayerLayout()
   const modeName = t(`modes.${mode}.title`)
 
   return (
     <>
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.chips}
-      >
+      <View style={styles.chips}>
         <Chip
           label={profile.name}
           spokenLabel={t('player.voice', { name: profile.name })}
-          icon={MicVocal}
+          icon={isLargeText ? undefined : MicVocal}
           onPress={() => setOpenSheet('profile')}
-          style={styles.chip}
+          style={styles.profileChip}
         />
-        <Chip
+        <CollapsibleChip
+          isCollapsed={isLargeText}
           label={formatRate(profile.rate, i18n.language)}
           spokenLabel={t('player.speed', { speed: formatSpokenRate(t, profile.rate) })}
           icon={Gauge}
           onPress={() => setOpenSheet('speed')}
           style={styles.chip}
         />
-        <Chip
+        <CollapsibleChip
+          isCollapsed={isLargeText || isCompact}
           label={modeName}
           spokenLabel={t('player.mode', { mode: modeName })}
           icon={mode === 'batch' ? Layers : InfinityIcon}
           onPress={() => navigation.navigate('Modes')}
           style={styles.chip}
         />
-      </ScrollView>
+      </View>
       <VoiceProfileSheet isVisible={openSheet === 'profile'} onClose={() => setOpenSheet(null)} />
       <SpeedSheet isVisible={openSheet === 'speed'} onClose={() => setOpenSheet(null)} />
     </>
@@ -63,7 +64,7 @@ export function SettingChips(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0 },
-  chips: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  chips: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   chip: { flexGrow: 1 },
+  profileChip: { flexGrow: 1, flexShrink: 1 },
 })
