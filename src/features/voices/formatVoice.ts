@@ -26,7 +26,7 @@ export function formatProfile(t: TFunction, profile: VoiceProfile, locale: strin
     t(`voices.engines.${profile.engine}`),
     formatLanguage(t, profile.language),
     formatRate(profile.rate, locale),
-  ].join(' · ')
+  ].join('\u00a0· ')
 }
 
 export function formatFailure(t: TFunction, engine: EngineId, failure: SampleFailure): string {
