@@ -11,7 +11,6 @@ import { Button } from './Button'
 type ConfirmButtonsProps = {
   confirmLabel: string
   cancelLabel?: string
-  isDestructive?: boolean
   /** Called after the sheet has closed. */
   onConfirm(): void
 }
@@ -42,18 +41,13 @@ export function ConfirmSheet({
 function ConfirmButtons({
   confirmLabel,
   cancelLabel,
-  isDestructive = true,
   onConfirm,
 }: ConfirmButtonsProps): ReactElement {
   const { t } = useTranslation()
   const closeSheet = useCloseSheet()
   return (
     <View style={styles.buttons}>
-      <Button
-        label={confirmLabel}
-        variant={isDestructive ? 'danger' : 'primary'}
-        onPress={() => closeSheet(onConfirm)}
-      />
+      <Button label={confirmLabel} variant="danger" onPress={() => closeSheet(onConfirm)} />
       <Button label={cancelLabel ?? t('common.cancel')} variant="plain" onPress={closeSheet} />
     </View>
   )

@@ -9,35 +9,20 @@ type SectionHeaderProps = {
   title: string
   /** Replaces the title and `detail` for screen readers. */
   spokenTitle?: string
-  /** Stands before the title, which then takes the body size. */
-  leading?: ReactNode
   detail?: string
 }
 
-export function SectionHeader({
-  title,
-  spokenTitle,
-  leading,
-  detail,
-}: SectionHeaderProps): ReactElement {
+export function SectionHeader({ title, spokenTitle, detail }: SectionHeaderProps): ReactElement {
   return (
     <View accessible role="heading" aria-label={spokenTitle} style={styles.header}>
-      {leading}
-      <View style={styles.texts}>
-        <AppText
-          variant={leading ? 'body' : 'label'}
-          weight={leading ? 'medium' : 'semiBold'}
-          color={leading ? 'text' : 'textSecondary'}
-          style={styles.text}
-        >
-          {title}
+      <AppText variant="label" weight="semiBold" color="textSecondary" style={styles.text}>
+        {title}
+      </AppText>
+      {detail && (
+        <AppText variant="caption" color="textSecondary" style={styles.text}>
+          {detail}
         </AppText>
-        {detail && (
-          <AppText variant="caption" color="textSecondary" style={styles.text}>
-            {detail}
-          </AppText>
-        )}
-      </View>
+      )}
     </View>
   )
 }
@@ -63,18 +48,12 @@ const styles = StyleSheet.create({
   header: {
     alignItems: 'center',
     flexDirection: 'row',
-    gap: SPACING.sm,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
     paddingBottom: SPACING.sm,
     paddingHorizontal: SPACING.xs,
     paddingTop: SPACING.lg,
-  },
-  texts: {
-    alignItems: 'center',
-    columnGap: SPACING.sm,
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
   },
   text: { flexShrink: 1 },
   // The header's own padding replaces the gap that the screen puts between its children.

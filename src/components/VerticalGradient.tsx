@@ -6,7 +6,6 @@ type VerticalGradientProps = {
   topColor: string
   bottomColor: string
   topOpacity?: number
-  bottomOpacity?: number
   /** The fraction of the height at which `bottomColor` is reached. */
   endOffset?: number
   /** Replaces the default, which fills the parent. */
@@ -17,7 +16,6 @@ export function VerticalGradient({
   topColor,
   bottomColor,
   topOpacity = 1,
-  bottomOpacity = 1,
   endOffset = 1,
   style = StyleSheet.absoluteFill,
 }: VerticalGradientProps): ReactElement {
@@ -28,7 +26,7 @@ export function VerticalGradient({
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset={0} stopColor={topColor} stopOpacity={topOpacity} />
-            <Stop offset={endOffset} stopColor={bottomColor} stopOpacity={bottomOpacity} />
+            <Stop offset={endOffset} stopColor={bottomColor} />
           </LinearGradient>
         </Defs>
         <Rect width={1} height={1} fill={`url(#${gradientId})`} />

@@ -37,6 +37,7 @@ const TEXT_PAIRS: Pair[] = [
   ...combinePairs(['success', 'warning', 'danger'], ['background', 'surface']),
   ...combinePairs(['text'], ['highlight', 'surfaceRaised']),
   ['onPrimary', 'primary'],
+  ['success', 'surfaceMuted'],
   ['warning', 'warningSurface'],
   ['danger', 'dangerSurface'],
 ]
