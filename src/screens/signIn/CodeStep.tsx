@@ -72,7 +72,7 @@ export function CodeStep({ step }: CodeStepProps): ReactElement {
         <TextField {...inputProps} autoFocus autoCapitalize="none" autoCorrect={false} />
       )}
       <RequestBanner {...(submission.errorCode || submission.waitSec ? submission : resend)} />
-      {resend.isSuccess && <Banner tone="success" message={t('signIn.code.resent')} />}
+      {resend.isSuccess && <Banner tone="info" message={t('signIn.code.resent')} />}
       {fragmentUrl?.startsWith('https://') && (
         <Button
           label={t('signIn.code.openFragment')}
