@@ -1,5 +1,8 @@
+const { version: babelRuntimeVersion } = require('@babel/runtime/package.json')
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // Without the version, Babel copies every helper newer than 7.0 into each module that needs it.
+  presets: [['module:@react-native/babel-preset', { enableBabelRuntime: babelRuntimeVersion }]],
   plugins: [
     ['module-resolver', { cwd: 'babelrc', alias: { '@': './src' } }],
     [
@@ -11,5 +14,16 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
+  ],
+  overrides: [
+    {
+      test: './node_modules/eld/src/ngrams/extrasmall.js',
+      plugins: ['./scripts/babel/packNgrams'],
+    },
+    {
+      // The documentation of every span attribute, which the SDK never reads.
+      test: './node_modules/@sentry/conventions/dist/attributes.mjs',
+      plugins: [['./scripts/babel/removeExport', { exportName: 'ATTRIBUTE_METADATA' }]],
+    },
   ],
 }
