@@ -3,7 +3,7 @@ import { getDateKey, parseDateKey } from '@/utils/dateKey'
 
 import type { PeriodStats } from './usePeriodStats'
 
-const HOURS_PER_AXIS_LABEL = 6
+const HOURS_PER_AXIS_LABEL = 8
 const DAYS_PER_AXIS_LABEL = 7
 
 export interface Bar {
