@@ -17,11 +17,14 @@ function findReportNumber({ reports }: World, post: PostId): number {
   return reports.findIndex((report) => getPostKey(report) === getPostKey(post))
 }
 
-/** Returns the checks that hold at every moment. */
+/**
+ * Returns the checks that hold at every moment after a command. Create them again for each
+ * command, because a command can restart a request to speak, and with it the engine's timeout.
+ */
 export function createContinuousChecks(world: World): () => void {
   const { clock, model, sounds, telegram } = world
-  let lastConsistentMs = 0
   let checkedReactionCount = 0
+  let silenceStartMs: number | null = null
 
   function checkControlsMatchEngine(): void {
     const { player, sampleSpeaker } = world.getAccount()
@@ -35,8 +38,9 @@ export function createContinuousChecks(world: World): () => void {
     const isShownPlaying = nowPlaying?.isPlaying ?? false
     assert.equal(isShownPlaying, isSpeechActive(status), 'The lock screen differs from the button')
 
-    if (isSounding || !isSpeechActive(status)) lastConsistentMs = clock.getMonotonicMs()
-    const silenceMs = clock.getMonotonicMs() - lastConsistentMs
+    const nowMs = clock.getMonotonicMs()
+    silenceStartMs = isSpeechActive(status) && !isSounding ? (silenceStartMs ?? nowMs) : null
+    const silenceMs = nowMs - (silenceStartMs ?? nowMs)
     assert(silenceMs <= MAX_SILENCE_WHILE_PLAYING_MS, 'The button shows speech during silence')
   }
 
@@ -54,7 +58,6 @@ export function createContinuousChecks(world: World): () => void {
     if (error) throw new Error('The app reported an error', { cause: error })
     checkReactionsWereEarned()
     if (world.isAlive()) checkControlsMatchEngine()
-    else lastConsistentMs = clock.getMonotonicMs()
   }
 }
 

@@ -33,7 +33,7 @@ function restoreDefaults(world: World): void {
 export async function runSequence(initialPostCount: number, commands: Command[]): Promise<void> {
   const world = await createWorld(initialPostCount)
   const { clock } = world
-  const checkInvariants = createContinuousChecks(world)
+  let checkInvariants = createContinuousChecks(world)
 
   function advanceUntil(condition: () => boolean): Promise<void> {
     return clock.advanceUntil(() => {
@@ -63,6 +63,7 @@ export async function runSequence(initialPostCount: number, commands: Command[])
 
   for (const { run, waitMs } of commands) {
     run(world)
+    checkInvariants = createContinuousChecks(world)
     if (waitMs !== null) await advance(waitMs)
     if (!world.isAlive()) await world.restartIfKilled()
   }
@@ -71,6 +72,7 @@ export async function runSequence(initialPostCount: number, commands: Command[])
   await advance(0)
   await world.restartIfKilled()
   restoreDefaults(world)
+  checkInvariants = createContinuousChecks(world)
   await playQueueOut()
 
   // The final state is read from disk, by a new process.

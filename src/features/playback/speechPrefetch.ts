@@ -48,5 +48,6 @@ export function startSpeechPrefetch(
   sleepTimer.state.subscribe(schedule)
   onClose(readingRules.subscribe(schedule))
   onClose(appState.subscribe(schedule))
-  schedule()
+  // The sync starts after the player, and first removes the posts that have expired meanwhile.
+  platform.clock.setTimer(schedule, 0)
 }
