@@ -1,17 +1,14 @@
 import { createServices } from '@/services/createServices'
 
-import { createFixtureServer } from '../dev/fixtureServer/createFixtureServer'
 import { loginCode } from '../dev/fixtures/accounts.json'
-import { createTestPlatform } from './createTestPlatform'
-import { createVirtualClock } from './fakes/virtualClock'
+import { createEnvironment, type Environment } from './startSync'
 
 export type TestApp = Awaited<ReturnType<typeof startApp>>
 
-/** The real services, signed out, on fakes and the fixture server. */
-export async function startApp() {
-  const clock = createVirtualClock()
-  const server = createFixtureServer(clock)
-  const platform = createTestPlatform({ clock, network: server.network })
+/** The real services on fakes and the fixture server. A new environment is signed out. */
+export async function startApp(
+  { clock, server, platform }: Omit<Environment, 'listRequests'> = createEnvironment()
+) {
   const services = await createServices(platform)
 
   function getAccount() {

@@ -20,7 +20,7 @@ export const BOOK_CIRCLE = -4013 // A basic group.
 /** The `backlog` account's only chat: 1 to 50,000, a minute apart. */
 export const HARBOUR_LOG = -1000000200001
 
-type Environment = ReturnType<typeof createEnvironment>
+export type Environment = ReturnType<typeof createEnvironment>
 
 /** What outlives the app's process: the phone and the server. */
 export function createEnvironment() {

@@ -53,7 +53,11 @@ export function openAccountContext(
       platform: { ...platform, clock, fileStore },
       storage: scope,
       session,
-      onClose: (cleanUp) => cleanUps.push(cleanUp),
+      onClose(cleanUp) {
+        // After one service fails to load, those that load in parallel still register theirs.
+        if (isClosed) cleanUp()
+        else cleanUps.push(cleanUp)
+      },
     },
     close() {
       for (const cleanUp of cleanUps.splice(0).reverse()) cleanUp()

@@ -17,7 +17,7 @@ const OWNER_KEY = 'ownerUserId'
 export interface AccountState {
   /** Null while nobody is signed in. */
   services: AccountServices | null
-  /** Set if the account's data could not be opened after a sign-in. */
+  /** Set if the account's data could not be opened. */
   loadError: Error | null
 }
 
@@ -84,24 +84,26 @@ export async function createAccountLifecycle({
     })
   }
 
-  await runTask(applySession)
+  async function signOut(): Promise<void> {
+    await runTask(async () => {
+      closeContext()
+      // The wipe comes first: a process killed in between must not leave data with no session.
+      try {
+        await wipeAccountData()
+      } finally {
+        // A full disk delays this write indefinitely, so the queue does not wait for it.
+        void auth.signOut()
+        state.setState({ services: null, loadError: null })
+      }
+    })
+    await context.storage.flush()
+  }
+
+  // The connection opens while the data loads, so the server can end the session during the load.
   auth.state.subscribe(({ session }, previous) => {
     if (session?.id !== previous.session?.id) void reload()
   })
+  await reload()
 
-  return {
-    state,
-    reload,
-    signOut: () =>
-      runTask(async () => {
-        closeContext()
-        // The wipe comes first: a process killed in between must not leave data with no session.
-        try {
-          await wipeAccountData()
-        } finally {
-          await auth.signOut()
-          state.setState({ services: null })
-        }
-      }),
-  }
+  return { state, reload, signOut }
 }

@@ -1,5 +1,9 @@
-import type { AccountLifecycle } from './accountLifecycle'
+import type { AccountLifecycle, AccountState } from './accountLifecycle'
 import type { AppContext } from './context'
+
+function isSignedIn({ services, loadError }: AccountState): boolean {
+  return services !== null || loadError !== null
+}
 
 /** Keeps the system's fetch schedule in step with the settings. Returns the task that it runs. */
 export function scheduleBackgroundFetch(
@@ -9,6 +13,7 @@ export function scheduleBackgroundFetch(
   const { backgroundFetch, crashReporter } = platform
 
   async function runBackgroundFetch(): Promise<void> {
+    if (account.state.getState().loadError) await account.reload()
     const { services } = account.state.getState()
     if (!services) return
     await services.sync.runBackgroundFetch()
@@ -17,15 +22,15 @@ export function scheduleBackgroundFetch(
   }
 
   function updateSchedule(): void {
-    const update = account.state.getState().services
+    const update = isSignedIn(account.state.getState())
       ? backgroundFetch.schedule(appSettings.getState().fetchMinutes, runBackgroundFetch)
       : backgroundFetch.cancel()
     update.catch(crashReporter.reportError)
   }
 
   updateSchedule()
-  account.state.subscribe(({ services }, previous) => {
-    if (services !== previous.services) updateSchedule()
+  account.state.subscribe((current, previous) => {
+    if (isSignedIn(current) !== isSignedIn(previous)) updateSchedule()
   })
   appSettings.subscribe(({ fetchMinutes }, previous) => {
     if (fetchMinutes !== previous.fetchMinutes) updateSchedule()

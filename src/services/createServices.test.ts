@@ -122,3 +122,12 @@ test('the background fetch follows the chosen interval', async () => {
   services.appSettings.setState({ fetchMinutes: 60 })
   expect(platform.backgroundFetch.getIntervalMinutes()).toBe(60)
 })
+
+test('signing out completes on a phone whose disk refuses every write', async () => {
+  const { clock, platform, services } = await startAppWithSources()
+  platform.keyValueStore.beforeWrite = () => {
+    throw new Error('Disk full')
+  }
+  await clock.waitFor(services.signOut().catch(() => undefined))
+  expect(services.account.state.getState().services === null).toBe(true)
+})
