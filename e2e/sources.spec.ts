@@ -15,17 +15,17 @@ function getQueuedCount(app: AppDriver) {
 test('dragging a handle changes the play order', async ({ app, page }) => {
   await app.openWithSources(['World Briefing', 'Tech Daily', 'Running Club'])
   await app.openTab('Sources')
-  // The list accepts a drag once it has measured its rows, which it then positions absolutely.
-  const handle = page.getByTestId('dragHandle:Running Club')
-  await expect(page.locator('[style*="position: absolute"]', { has: handle }).last()).toBeVisible()
-  await handle.hover()
   const target = (await page.getByTestId('dragHandle:World Briefing').boundingBox())!
+  const getFirstRowTop = async () => (await getSourceSwitch(app, 'World Briefing').boundingBox())!.y
 
-  await page.mouse.down()
-  await page.mouse.move(target.x + target.width / 2, target.y + 10, { steps: 30 })
-  await expect
-    .poll(async () => (await getSourceSwitch(app, 'World Briefing').boundingBox())!.y)
-    .toBeGreaterThan(target.y + target.height / 2)
+  // The list ignores a drag until it has measured its rows.
+  await expect(async () => {
+    await page.mouse.up()
+    await page.getByTestId('dragHandle:Running Club').hover()
+    await page.mouse.down()
+    await page.mouse.move(target.x + target.width / 2, target.y + 10, { steps: 30 })
+    await expect.poll(getFirstRowTop, { timeout: 3000 }).toBeGreaterThan(target.y + 30)
+  }).toPass({ timeout: 20_000 })
   await page.mouse.up()
   await expect(getSourceSwitch(app, 'Running Club')).toHaveAccessibleName(/number 1 /)
   await app.getButton('Save').click()
