@@ -1,8 +1,7 @@
 import { z } from 'zod'
 
-import type { CancelTimer } from '@/platform/clock'
 import type { AccountContext } from '@/services/context'
-import { HOUR_MS } from '@/utils/duration'
+import { createDeadlineTimer } from '@/services/deadlineTimer'
 
 import type { EntryLog } from './entryLog'
 import { isExpired, type HistoryEntry } from './historyEntry'
@@ -17,13 +16,13 @@ function getEarliestExpiryMs(page: readonly HistoryEntry[]): number {
 }
 
 /** Erases each preview when its post's auto-delete time passes. */
-export async function startPreviewExpiry(
-  { platform, storage }: AccountContext,
-  log: EntryLog
-): Promise<void> {
+export async function startPreviewExpiry(context: AccountContext, log: EntryLog): Promise<void> {
+  const { platform, storage } = context
   const { clock, crashReporter } = platform
   let expiries = (await storage.get(EXPIRIES_KEY, expiriesSchema)) ?? {}
-  let cancelTimer: CancelTimer | undefined
+  const timer = createDeadlineTimer(context, () => {
+    eraseExpiredPreviews().catch(crashReporter.reportError)
+  })
 
   function setPageExpiry(pageIndex: number, expiryMs: number): void {
     if (expiryMs === Infinity) delete expiries[pageIndex]
@@ -32,14 +31,7 @@ export async function startPreviewExpiry(
   }
 
   function scheduleErasure(): void {
-    cancelTimer?.()
-    const delayMs = Math.min(...Object.values(expiries)) - clock.getTimeMs()
-    if (delayMs === Infinity) return
-    // A timer does not count the time that the phone sleeps, so a long one would fire late.
-    cancelTimer = clock.setTimer(
-      () => void eraseExpiredPreviews().catch(crashReporter.reportError),
-      Math.min(Math.max(delayMs, 0), HOUR_MS)
-    )
+    timer.set(Math.min(...Object.values(expiries)))
   }
 
   async function eraseExpiredPreviews(): Promise<void> {
@@ -63,7 +55,7 @@ export async function startPreviewExpiry(
       const expiryMs = getEarliestExpiryMs([change.entry])
       if (expiryMs >= (expiries[pageIndex] ?? Infinity)) return
       setPageExpiry(pageIndex, expiryMs)
-      scheduleErasure()
+      timer.setIfEarlier(expiryMs)
     }
   })
   scheduleErasure()

@@ -1,8 +1,8 @@
 import type { Post } from '@/api/generated'
+import { getEarliestExpiryMs, isExpired } from '@/features/posts/expiry'
 import { getPostKey, type PostStore } from '@/features/posts/types'
-import type { CancelTimer } from '@/platform/clock'
 import type { AccountContext } from '@/services/context'
-import { DAY_MS } from '@/utils/duration'
+import { createDeadlineTimer } from '@/services/deadlineTimer'
 
 const MAX_FINISHED_POST_COUNT = 50
 
@@ -19,16 +19,13 @@ export interface ReplayStack {
 
 /** Holds its own references, because the cache can evict a post as soon as it has finished. */
 export function createReplayStack(
-  { platform: { clock }, posts }: AccountContext & { posts: PostStore },
+  context: AccountContext & { posts: PostStore },
   onExpiry: () => void
 ): ReplayStack {
+  const { platform, posts } = context
+  const expiryTimer = createDeadlineTimer(context, handleExpiry)
   let finishedPosts: Post[] = []
   let replays: Post[] = []
-  let cancelExpiryTimer: CancelTimer | undefined
-
-  function getRemainingMs({ expiresAt }: Post): number {
-    return expiresAt === null ? Infinity : Date.parse(expiresAt) - clock.getTimeMs()
-  }
 
   function retainPosts(isRetained: (post: Post) => boolean): void {
     finishedPosts = finishedPosts.filter(isRetained)
@@ -36,12 +33,8 @@ export function createReplayStack(
   }
 
   function removeExpiredPosts(): void {
-    retainPosts((post) => getRemainingMs(post) > 0)
-    cancelExpiryTimer?.()
-    const delayMs = Math.min(...replays.map(getRemainingMs))
-    if (delayMs === Infinity) return
-    // Auto-delete periods reach a year, which overflows a native timer's 32-bit delay.
-    cancelExpiryTimer = clock.setTimer(handleExpiry, Math.min(delayMs, DAY_MS))
+    retainPosts((post) => !isExpired(post, platform.clock.getTimeMs()))
+    expiryTimer.set(getEarliestExpiryMs(replays))
   }
 
   function handleExpiry(): void {

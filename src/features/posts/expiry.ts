@@ -1,15 +1,16 @@
 import type { Post } from '@/api/generated'
-import type { CancelTimer } from '@/platform/clock'
-import { HOUR_MS } from '@/utils/duration'
+import { createDeadlineTimer } from '@/services/deadlineTimer'
 
 import type { SyncContext } from './syncContext'
 import { getPostKey } from './types'
 
-/** Timers do not count the time that a phone sleeps, so a long delay would fire late. */
-const MAX_TIMER_DELAY_MS = HOUR_MS
-
 function getExpiryTimeMs({ expiresAt }: Post): number {
   return expiresAt === null ? Infinity : Date.parse(expiresAt)
+}
+
+/** Returns `Infinity` if none of `posts` has an auto-delete time. */
+export function getEarliestExpiryMs(posts: readonly Post[]): number {
+  return posts.reduce((minMs, post) => Math.min(minMs, getExpiryTimeMs(post)), Infinity)
 }
 
 export function isExpired(post: Post, nowMs: number): boolean {
@@ -17,36 +18,20 @@ export function isExpired(post: Post, nowMs: number): boolean {
 }
 
 /** Removes each post from the cache when its auto-delete time passes. */
-export function startExpiry({ platform, posts, onClose }: SyncContext): void {
-  const { clock, system } = platform
-  let nextExpiryTimeMs = Infinity
-  let cancelTimer: CancelTimer | undefined
-
-  function scheduleRemoval(candidates: readonly Post[]): void {
-    const timeMs = candidates.reduce((min, post) => Math.min(min, getExpiryTimeMs(post)), Infinity)
-    if (timeMs >= nextExpiryTimeMs) return
-    nextExpiryTimeMs = timeMs
-    cancelTimer?.()
-    const delayMs = Math.min(MAX_TIMER_DELAY_MS, Math.max(0, timeMs - clock.getTimeMs()))
-    cancelTimer = clock.setTimer(removeExpiredPosts, delayMs)
-  }
+export function startExpiry(context: SyncContext): void {
+  const { platform, posts } = context
+  const timer = createDeadlineTimer(context, removeExpiredPosts)
 
   function removeExpiredPosts(): void {
-    const nowMs = clock.getTimeMs()
+    const nowMs = platform.clock.getTimeMs()
     const expiredPosts = posts.listAll().filter((post) => isExpired(post, nowMs))
     posts.remove(expiredPosts.map(getPostKey), 'expired')
-    nextExpiryTimeMs = Infinity
-    scheduleRemoval(posts.listAll())
+    timer.set(getEarliestExpiryMs(posts.listAll()))
   }
 
   posts.changes.subscribe((change) => {
-    if (change.type === 'added') scheduleRemoval(change.posts)
-    if (change.type === 'updated') scheduleRemoval([change.post])
+    if (change.type === 'added') timer.setIfEarlier(getEarliestExpiryMs(change.posts))
+    if (change.type === 'updated') timer.setIfEarlier(getExpiryTimeMs(change.post))
   })
-  onClose(
-    system.appState.subscribe(() => {
-      if (nextExpiryTimeMs <= clock.getTimeMs()) removeExpiredPosts()
-    })
-  )
   removeExpiredPosts()
 }
