@@ -51,6 +51,17 @@ describe('a background fetch', () => {
     expect(clock.getMonotonicMs() - startMs).toBeLessThanOrEqual(25 * SECOND_MS)
   })
 
+  it('replaces a socket that died while the app was suspended', async () => {
+    const { account, clock, getQueue, server, sync } = await startSync({ chatIds: [TECH_DAILY] })
+    account.getChat(TECH_DAILY).publish({ text: 'News.' }, { isPushed: false })
+    const socketCount = server.urls.length
+    server.faults.getDelays = () => (server.urls.length === socketCount ? [] : [0])
+
+    await clock.waitFor(sync.runBackgroundFetch())
+
+    expect(getQueue(TECH_DAILY)).toContain(207)
+  })
+
   it('ends at once while offline', async () => {
     const { server, sync } = await restartHeadless(await startSync({ chatIds: [TECH_DAILY] }))
     server.setOnline(false)

@@ -11,7 +11,7 @@ import type { SyncContext } from './syncContext'
 import type { Sync } from './types'
 
 /** The system allows 30 s, which also cover the app's start-up and the batch notification. */
-export const BACKGROUND_FETCH_TIMEOUT_MS = 24 * SECOND_MS
+const BACKGROUND_FETCH_TIMEOUT_MS = 24 * SECOND_MS
 
 export function createSync(
   context: SyncContext & { outbox: ReactionOutbox; readMarkers: ReadMarkers }
@@ -23,8 +23,12 @@ export function createSync(
   const fetcher = createFetcher({ ...context, edits, isBackgroundFetch })
 
   async function fetchAndSend(): Promise<void> {
-    if (connection.state.getState().status === 'connected') fetcher.refetch()
-    else if (!(await connection.reconnect())) return
+    if (connection.state.getState().status === 'connected') {
+      fetcher.refetch()
+      // This fails if the socket died while the app was suspended, and a new one then takes over.
+      await fetcher.waitUntilIdle()
+    }
+    if (!(await connection.reconnect())) return
     await fetcher.waitUntilIdle()
     await Promise.all([edits.waitUntilIdle(), outbox.waitUntilIdle(), readMarkers.waitUntilIdle()])
     await storage.flush()
