@@ -11,8 +11,10 @@ export type MediaCommand = 'play' | 'pause' | 'toggle' | 'next' | 'previous' | '
 
 export type MediaEvent =
   | { type: 'command'; command: MediaCommand }
-  /** A call, a navigation prompt or another player took the audio focus. */
+  /** A call or another player took the audio focus. */
   | { type: 'focusLost'; isPermanent: boolean }
+  /** Android only: a notification sound, a navigation prompt or TalkBack, until `focusGained`. */
+  | { type: 'duckRequested' }
   | { type: 'focusGained' }
   | { type: 'headphonesRemoved' }
 

@@ -134,3 +134,13 @@ describe('a voice sample', () => {
     expect(harness.mediaSession.state.getState().nowPlaying).toBeNull()
   })
 })
+
+test('a navigation prompt pauses speech, and the sentence repeats after it', async () => {
+  const { clock, listSpokenTexts, mediaSession, speech } = await createPlayingHarness()
+  mediaSession.emit({ type: 'duckRequested' })
+  expect(speech.isSpeaking()).toBe(false)
+  mediaSession.emit({ type: 'focusGained' })
+  await clock.advance(SECOND_MS)
+  const sentence = getSentences(11)[1]
+  expect(listSpokenTexts().slice(-2)).toEqual([sentence, sentence])
+})

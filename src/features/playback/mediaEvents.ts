@@ -9,6 +9,11 @@ export function handleMediaEvent(player: Player, event: MediaEvent): void {
       return player[event.command]()
     case 'focusLost':
       return event.isPermanent ? player.pause() : player.interrupt()
+    case 'duckRequested':
+      // Speech under a prompt is unintelligible, so a post pauses. Waiting continues, because the
+      // sound is often Telegram's own notification of the awaited post.
+      if (player.state.getState().post) player.interrupt()
+      return
     case 'focusGained':
       return player.resumeAfterInterruption()
     case 'headphonesRemoved':

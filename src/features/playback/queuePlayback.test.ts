@@ -195,6 +195,16 @@ describe('all caught up', () => {
     expect(harness.getStatus()).toBe('idle')
   })
 
+  test('waiting continues through a notification sound', async () => {
+    const harness = await createPlaybackHarness([11])
+    await harness.playToEnd()
+    harness.mediaSession.emit({ type: 'duckRequested' })
+    harness.mediaSession.emit({ type: 'focusGained' })
+    harness.addPosts(21)
+    await harness.clock.advance(MINUTE_MS)
+    expect(harness.listHistory('heard')).toEqual([11, 21])
+  })
+
   test('waiting ends when the user chooses Batch mode', async () => {
     const harness = await createPlaybackHarness([11])
     await harness.playToEnd()

@@ -31,8 +31,7 @@ export function observeMediaEvents(emit: (event: MediaEvent) => void): void {
   AudioManager.addSystemEventListener('interruption', (interruption) =>
     emit(convertInterruption(interruption))
   )
-  // Speech under a navigation prompt is unintelligible, so it pauses instead of ducking.
-  AudioManager.addSystemEventListener('duck', () => emit({ type: 'focusLost', isPermanent: false }))
+  AudioManager.addSystemEventListener('duck', () => emit({ type: 'duckRequested' }))
   AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
     if (reason === 'OldDeviceUnavailable') emit({ type: 'headphonesRemoved' })
   })

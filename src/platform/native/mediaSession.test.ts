@@ -194,12 +194,12 @@ test.each([
 })
 
 describe('on Android only', () => {
-  test('a navigation prompt is a transient focus loss', async () => {
+  test('a navigation prompt is a request to duck', async () => {
     const { broadcast, events } = await setUpActive('android')
 
     broadcast('duck')
 
-    expect(events).toEqual([TRANSIENT_LOSS])
+    expect(events).toEqual([{ type: 'duckRequested' }])
   })
 
   test.each(['suspend', 'deactivate'] as const)(
