@@ -97,3 +97,14 @@ it('holds an announcement until speech pauses', async () => {
   await pressButton('Pause')
   expect(announce).toHaveBeenCalledWith(expect.stringMatching(/offline/))
 })
+
+it('offers sign-out when the account cannot be opened', async () => {
+  const app = await startAppWithSources()
+  jest.spyOn(app.platform.keyValueStore, 'getAllKeys').mockRejectedValueOnce(new Error('I/O'))
+  await app.services.account.reload()
+  const { pressButton } = await renderApp(app)
+
+  await pressButton('Sign out')
+
+  expect(await screen.findByText('Sign out?')).toBeOnTheScreen()
+})

@@ -6,8 +6,8 @@ import { useAccountServices } from '@/services/ServicesContext'
 
 import { AboutSection } from './settings/AboutSection'
 import { AppSection } from './settings/AppSection'
-import { DataSection } from './settings/DataSection'
 import { ListeningSection } from './settings/ListeningSection'
+import { DataSection } from './shared/DataSection'
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation()
