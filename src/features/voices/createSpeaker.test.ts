@@ -140,3 +140,47 @@ describe('a post in several languages', () => {
     expect(getNotice()).toEqual({ type: 'deviceVoiceMissing', language: 'el' })
   })
 })
+
+describe('when the engine refuses a language that it has no voice for', () => {
+  async function createStrictHarness() {
+    const harness = await createVoiceHarness()
+    const { deviceSpeech } = harness.platform
+    const { speak, voices } = deviceSpeech
+    const spokenLanguages: string[] = []
+    deviceSpeech.speak = (utterance, listener) => {
+      const hasVoice = voices.some(({ language }) => language === utterance.language)
+      deviceSpeech.behavior = hasVoice ? 'speak' : 'fail'
+      if (hasVoice) spokenLanguages.push(utterance.language)
+      speak(utterance, listener)
+    }
+    return { ...harness, spokenLanguages }
+  }
+
+  function buildPostRequest(sender: [string, string], sentence: [string, string]) {
+    const request = buildSpeechRequest([sender, sentence])
+    request.segments[1]!.range = { start: 0, end: sentence[0].length }
+    return request
+  }
+
+  test.each([
+    ['Ертең жаңбыр жауады.', 'kk', 'ru-RU'],
+    ['Ertaga yomgʻir yogʻadi.', 'uz', 'en-US'],
+  ])('"%s" in %s is read by the %s voice', async (text, language, expectedLanguage) => {
+    const { speakToEnd, spokenLanguages } = await createStrictHarness()
+    const speech = await speakToEnd(buildSpeechRequest([[text, language]]))
+    expect(speech.events.at(-1)).toBe('finish')
+    expect(spokenLanguages).toEqual([expectedLanguage])
+  })
+
+  test('a sender in a script that no voice reads is omitted', async () => {
+    const { speakToEnd } = await createStrictHarness()
+    const speech = await speakToEnd(buildPostRequest(['თამარი', 'ka'], ['See you at six.', 'en']))
+    expect(speech.events).toEqual(['start 1 device', 'end 1', 'finish'])
+  })
+
+  test('a post in such a script fails, so that it does not count as heard', async () => {
+    const { speakToEnd } = await createStrictHarness()
+    const speech = await speakToEnd(buildPostRequest(['Tamar', 'en'], ['გამარჯობა.', 'ka']))
+    expect(speech.events.at(-1)).toBe('error')
+  })
+})

@@ -5,12 +5,13 @@ import type { CloudFailure } from './cloud/CloudError'
 import type { CloudVoice } from './cloud/createCloudVoice'
 import type { VoiceNotices } from './createVoiceNotices'
 import { buildUtterance } from './device/buildUtterance'
+import { findSubstituteLanguage } from './device/findSubstituteLanguage'
 import { speakUtterance } from './device/speakUtterance'
 import type { VoiceSettings } from './loadVoiceSettings'
 import type { Sound, SoundListener } from './sound'
 import { POST_PAUSE_MS, SENTENCE_PAUSE_MS } from './speechTiming'
 import type { EngineId, Speaker, SpeechListener, SpeechRequest } from './types'
-import { isSameLanguage } from './voice'
+import { hasVoiceFor } from './voice'
 
 interface Speech {
   /** `startIndex` advances to the current segment. */
@@ -96,8 +97,21 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
     return current === speech
   }
 
+  function advanceSegment(speech: Speech): void {
+    const startIndex = speech.request.startIndex + 1
+    speech.request = { ...speech.request, startIndex }
+    const isFinished = startIndex === speech.request.segments.length
+    if (isFinished || speech.stopsAfterSentence) startSegment(speech)
+    else scheduleSegment(speech, scalePause(SENTENCE_PAUSE_MS))
+  }
+
+  function reportError(speech: Speech): void {
+    stop()
+    speech.listener.onError()
+  }
+
   function followSound(speech: Speech, engine: EngineId): Omit<SoundListener, 'onError'> {
-    const { segments, startIndex } = speech.request
+    const { startIndex } = speech.request
     return {
       onStart() {
         speech.isAudible = true
@@ -106,10 +120,7 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
       },
       onWord: (start, end) => speech.listener.onWord(startIndex, { start, end }),
       onFinish() {
-        if (!reportSilence(speech)) return
-        speech.request = { ...speech.request, startIndex: startIndex + 1 }
-        if (startIndex + 1 === segments.length || speech.stopsAfterSentence) startSegment(speech)
-        else scheduleSegment(speech, scalePause(SENTENCE_PAUSE_MS))
+        if (reportSilence(speech)) advanceSegment(speech)
       },
     }
   }
@@ -129,18 +140,27 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
   function speakOnDevice(speech: Speech, segment: Segment): Sound {
     const { language } = segment
     const voices = voiceCatalog.state.getState().device
+    const isVoiceMissing = voices.length > 0 && !hasVoiceFor(voices, language)
     // The engine is still asked: it can have a voice that it does not list.
-    if (voices.length > 0 && !voices.some((voice) => isSameLanguage(voice.language, language))) {
-      voiceNotices.raise({ type: 'deviceVoiceMissing', language })
-    }
+    if (isVoiceMissing) voiceNotices.raise({ type: 'deviceVoiceMissing', language })
     return speakUtterance(platform, buildUtterance(segment, voices, profiles.getActive(), volume), {
       ...followSound(speech, 'device'),
       onError() {
         if (!reportSilence(speech)) return
-        stop()
-        speech.listener.onError()
+        if (isVoiceMissing) handleMissingVoice(speech, segment)
+        else reportError(speech)
       },
     })
+  }
+
+  /** Only added words, such as the sender, may be omitted: a finished post counts as heard. */
+  function handleMissingVoice(speech: Speech, segment: Segment): void {
+    const voices = voiceCatalog.state.getState().device
+    const language = findSubstituteLanguage(segment.text, voices, profiles.getActive().language)
+    const isAddedToText = !segment.range && speech.request.segments.some(({ range }) => range)
+    if (language) speech.sound = speakOnDevice(speech, { ...segment, language })
+    else if (isAddedToText) advanceSegment(speech)
+    else reportError(speech)
   }
 
   function restartSentence(): void {

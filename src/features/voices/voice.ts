@@ -33,7 +33,11 @@ export function isSameLanguage(firstTag: string, secondTag: string): boolean {
   return getSpokenLanguage(firstTag) === getSpokenLanguage(secondTag)
 }
 
-export function getRegion(languageTag: string): string | undefined {
+export function hasVoiceFor(voices: readonly Voice[], languageTag: string): boolean {
+  return voices.some((voice) => isSameLanguage(voice.language, languageTag))
+}
+
+function getRegion(languageTag: string): string | undefined {
   return /-([A-Z]{2}|\d{3})(?:-|$)/.exec(languageTag)?.[1]
 }
 
