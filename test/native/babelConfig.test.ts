@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs'
 import { resolve } from 'node:path'
-import { compileFunction } from 'node:vm'
+import { runInThisContext } from 'node:vm'
 
 import { transformSync } from '@babel/core'
 
@@ -9,8 +9,8 @@ const ATTRIBUTES_PATH = resolve('node_modules/@sentry/conventions/dist/attribute
 const REMOVE_EXPORT_PATH = resolve('scripts/babel/removeExport.js')
 
 test("eld's packed table has every n-gram and score of the published table", () => {
-  const source = readFileSync(NGRAMS_PATH, 'utf8').replace('export const ngramsData =', 'return')
-  const publishedData: unknown = compileFunction(source)()
+  const source = readFileSync(NGRAMS_PATH, 'utf8').replace('export const', 'const')
+  const publishedData: unknown = runInThisContext(`{ ${source}; ngramsData }`)
 
   const { ngramsData } = jest.requireActual<{ ngramsData: unknown }>(NGRAMS_PATH)
 
