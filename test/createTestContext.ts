@@ -5,13 +5,11 @@ import { openStorage } from '@/storage/openStorage'
 
 import { createTestPlatform } from './createTestPlatform'
 
-export const TEST_SESSION: ActiveSession = {
+const TEST_SESSION: ActiveSession = {
   id: 'session-1',
   account: { userId: 1, name: 'Test User', maskedPhone: '+1 ••• ••• 0100' },
   serverUrl: 'https://earshot.test',
 }
-
-export type TestContext = Awaited<ReturnType<typeof createTestContext>>
 
 /** The contexts that services are created from, with real storage over the platform's fakes. */
 export async function createTestContext(platform = createTestPlatform(), session = TEST_SESSION) {

@@ -7,7 +7,7 @@ export interface Theme {
 }
 
 export const LIGHT_THEME: Theme = { isDark: false, colors: LIGHT_COLORS }
-export const DARK_THEME: Theme = { isDark: true, colors: DARK_COLORS }
+const DARK_THEME: Theme = { isDark: true, colors: DARK_COLORS }
 
 const TINTED_THEMES = new Map(
   CHAT_TINTS.map((tint) => [

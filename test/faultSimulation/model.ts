@@ -5,8 +5,6 @@ interface SpeechRecord {
   finish: { reportNumber: number; isReactionDue: boolean } | null
 }
 
-export type Model = ReturnType<typeof createModel>
-
 /**
  * What the user heard and asked for, recorded outside the app. A kill discards the records made
  * since the last successful write, because no app can remember those.

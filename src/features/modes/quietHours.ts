@@ -6,7 +6,7 @@ import type { ModeSettings } from './modeSettings'
 export type QuietHours = Pick<ModeSettings, 'hasQuietHours' | 'quietStart' | 'quietEnd'>
 
 /** Returns the local `time`, given as `HH:mm`, on the day of `date`. */
-export function getTimeOnDay(time: string, date: Date): Date {
+function getTimeOnDay(time: string, date: Date): Date {
   const [hours, minutes] = time.split(':').map(Number)
   return set(date, { hours, minutes, seconds: 0, milliseconds: 0 })
 }

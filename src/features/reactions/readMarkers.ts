@@ -6,7 +6,7 @@ import type { SyncContext } from '@/features/posts/syncContext'
 import { sleep, type CancelTimer } from '@/platform/clock'
 import { SECOND_MS } from '@/utils/duration'
 
-export const READ_MARKER_DEBOUNCE_MS = 3 * SECOND_MS
+const READ_MARKER_DEBOUNCE_MS = 3 * SECOND_MS
 const KEY_PREFIX = 'readMarker:'
 
 /** The newest message of a chat that the user has heard or skipped. */

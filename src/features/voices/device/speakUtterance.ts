@@ -6,7 +6,7 @@ import type { Sound, SoundListener } from '../sound'
 import { estimateSpeechMs } from '../speechTiming'
 
 /** Android's engine can take several seconds to load a voice. */
-export const START_TIMEOUT_MS = 10 * SECOND_MS
+const START_TIMEOUT_MS = 10 * SECOND_MS
 /** Digits and abbreviations take several times longer to speak than their length suggests. */
 const DURATION_SAFETY_FACTOR = 4
 
