@@ -15,15 +15,4 @@ module.exports = {
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
-  overrides: [
-    {
-      test: './node_modules/eld/src/ngrams/extrasmall.js',
-      plugins: ['./scripts/babel/packNgrams'],
-    },
-    {
-      // The documentation of every span attribute, which the SDK never reads.
-      test: './node_modules/@sentry/conventions/dist/attributes.mjs',
-      plugins: [['./scripts/babel/removeExport', { exportName: 'ATTRIBUTE_METADATA' }]],
-    },
-  ],
 }

@@ -4,8 +4,6 @@ import { relative, sep } from 'node:path'
 import { runCommand, runReactNativeCli, type PhonePlatform } from './runCommand'
 
 const DEVELOPMENT_DIRECTORIES = ['bench', 'dev', 'e2e', 'scripts', 'test']
-/** babel.config.js removes this export of @sentry/conventions. */
-const REMOVED_EXPORT = 'ATTRIBUTE_METADATA'
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
@@ -32,7 +30,6 @@ export function buildBundle(platform: PhonePlatform): number {
     `--assets-dest=${outputDirectory}`,
   ])
   checkSources(sourceMapPath)
-  checkRemovedExport(bundlePath)
 
   runCommand(`node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`, [
     '-O',
@@ -52,11 +49,5 @@ function checkSources(sourceMapPath: string): void {
     .filter((source) => DEVELOPMENT_DIRECTORIES.some((name) => source.startsWith(name + sep)))
   if (developmentSources.length > 0) {
     throw new Error(`${sourceMapPath} lists development code: ${developmentSources.join(', ')}`)
-  }
-}
-
-function checkRemovedExport(bundlePath: string): void {
-  if (readFileSync(bundlePath, 'utf8').includes(REMOVED_EXPORT)) {
-    throw new Error(`${bundlePath} refers to ${REMOVED_EXPORT}; update babel.config.js`)
   }
 }
