@@ -100,7 +100,7 @@ it('holds an announcement until speech pauses', async () => {
 
 it('offers sign-out when the account cannot be opened', async () => {
   const app = await startAppWithSources()
-  jest.spyOn(app.platform.keyValueStore, 'getAllKeys').mockRejectedValueOnce(new Error('I/O'))
+  jest.spyOn(app.platform.keyValueStore, 'getMany').mockRejectedValueOnce(new Error('I/O'))
   await app.services.account.reload()
   const { pressButton } = await renderApp(app)
 

@@ -103,3 +103,10 @@ test('a post that expired while the app was not running reaches no cloud voice',
   expect(sentText).toContain('lift')
   expect(sentText).not.toContain('4411')
 })
+
+test('the keys of the store, which grow with history, are listed once', async () => {
+  const phone = await createSignedInPhone()
+  const getAllKeys = jest.spyOn(phone.platform.keyValueStore, 'getAllKeys')
+  await startApp(phone)
+  expect(getAllKeys).toHaveBeenCalledTimes(1)
+})

@@ -118,3 +118,21 @@ test('a closed scope ignores changes', async () => {
   await scope.flush()
   expect(keyValueStore.transactions).toEqual([])
 })
+
+test('listKeys reads the disk again after a failure', async () => {
+  const { scope, keyValueStore } = await setUp()
+  keyValueStore.records.set('account/posts/1', '1')
+  jest.spyOn(keyValueStore, 'getAllKeys').mockRejectedValueOnce(new Error('I/O'))
+  await expect(scope.listKeys('posts/')).rejects.toThrow('I/O')
+  expect(await scope.listKeys('posts/')).toEqual(['posts/1'])
+})
+
+test('listKeys follows the writes since its first call', async () => {
+  const { scope, keyValueStore } = await setUp()
+  keyValueStore.records.set('account/posts/1', '1')
+  await scope.listKeys('posts/')
+  scope.set('posts/2', 2)
+  scope.remove('posts/1')
+  await scope.flush()
+  expect(await scope.listKeys('posts/')).toEqual(['posts/2'])
+})

@@ -1,5 +1,6 @@
 import type { Platform } from '@/platform/platform'
 
+import { addKeyIndex } from './keyIndex'
 import { MIGRATIONS, migrateStore } from './migrateStore'
 import {
   createStorageScope,
@@ -20,17 +21,19 @@ export interface Storage {
 
 export async function openStorage(platform: Platform): Promise<Storage> {
   await migrateStore(platform, MIGRATIONS)
-  const writeQueue = createWriteQueue(platform)
+  const keyValueStore = addKeyIndex(platform.keyValueStore)
+  const dependencies = { ...platform, keyValueStore }
+  const writeQueue = createWriteQueue(dependencies)
 
   async function removeRecords(prefix: string): Promise<void> {
     await writeQueue.discard(prefix)
-    const keys = await platform.keyValueStore.getAllKeys()
-    await platform.keyValueStore.removeMany(keys.filter((key) => key.startsWith(prefix)))
+    const keys = await keyValueStore.getAllKeys()
+    await keyValueStore.removeMany(keys.filter((key) => key.startsWith(prefix)))
   }
 
   return {
     status: writeQueue.status,
-    openScope: (name) => createStorageScope(`${name}/`, writeQueue, platform),
+    openScope: (name) => createStorageScope(`${name}/`, writeQueue, dependencies),
     wipeScope: (name) => removeRecords(`${name}/`),
     removeInvalidRecords: (name) => removeRecords(`${name}/${INVALID_RECORD_PREFIX}`),
   }
