@@ -85,6 +85,13 @@ describe('settings and provider keys', () => {
     expect(services.appSettings.getState().theme).toBe('system')
     expect(getSecrets()).not.toContain('own-key')
   })
+
+  test('are removed although a cached file cannot be', async () => {
+    const { services, clock, platform, getSecrets } = await startCustomizedApp()
+    jest.spyOn(platform.fileStore, 'clear').mockRejectedValue(new Error('I/O'))
+    await expect(clock.waitFor(services.deleteAllData())).rejects.toThrow('I/O')
+    expect(getSecrets()).not.toContain('own-key')
+  })
 })
 
 describe('after Telegram revokes the session', () => {
@@ -109,7 +116,7 @@ describe('after Telegram revokes the session', () => {
 test('a failure to open the account after sign-in can be retried', async () => {
   const app = await startApp()
   const { account } = app.services
-  jest.spyOn(app.platform.keyValueStore, 'getAllKeys').mockRejectedValueOnce(new Error('I/O'))
+  jest.spyOn(app.platform.keyValueStore, 'getMany').mockRejectedValueOnce(new Error('I/O'))
   const signIn = app.signIn()
   await app.clock.advanceUntil(() => account.state.getState().loadError !== null)
   await account.reload()

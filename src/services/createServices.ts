@@ -48,10 +48,14 @@ export async function createServices(platform: Platform): Promise<Services> {
   })
 
   async function deleteAllData(): Promise<void> {
-    await account.signOut()
-    await voiceSettings.resetVoiceSettings()
-    resetPreferences(context)
-    await storage.removeInvalidRecords('app')
+    try {
+      await account.signOut()
+    } finally {
+      // The user is signed out even after a failed wipe, and then has no screen to retry from.
+      resetPreferences(context)
+      await voiceSettings.resetVoiceSettings()
+      await storage.removeInvalidRecords('app')
+    }
   }
 
   return {
