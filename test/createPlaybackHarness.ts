@@ -67,6 +67,7 @@ function createServerFakes() {
       update() {},
     },
     sync: {
+      countWaitingPosts: () => 0,
       state: createStore<SyncState>(() => ({
         isFetching: false,
         waitingCounts: new Map(),

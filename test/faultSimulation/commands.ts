@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
 import type { Post } from '@/api/generated'
-import { isQueued } from '@/features/playback/playOrder'
+import { isQueued } from '@/features/posts/types'
 import { MINUTE_MS, SECOND_MS } from '@/utils/duration'
 
 import { buildReportText, CHAT_IDS, getReportNumber } from './reports'

@@ -1,6 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '@/utils/duration'
 
 import { createPlaybackHarness, type PlaybackHarness } from '../../../test/createPlaybackHarness'
+import { startApp } from '../../../test/startApp'
+import { TECH_DAILY } from '../../../test/startSync'
 
 const LATE_EVENING_MS = new Date(2027, 0, 6, 23).getTime()
 
@@ -118,4 +120,22 @@ describe('quiet hours', () => {
     await harness.clock.advance(9 * HOUR_MS)
     expect(await countNotifications(harness)).toBe(1)
   })
+})
+
+test('notifies of a batch that a small cache has no room for', async () => {
+  const { clock, platform, server, services, signIn, selectSources } = await startApp()
+  services.appSettings.setState({ cacheLimit: 100 })
+  services.modeSettings.setState({ mode: 'batch', batchSize: 100 })
+  await signIn()
+  await selectSources(['World Briefing', 'Tech Daily'])
+  const chat = server.getAccount().getChat(TECH_DAILY)
+  async function publishPosts(postCount: number) {
+    for (let index = 0; index < postCount; index++) chat.publish({ text: 'News.' })
+    await clock.advance(MINUTE_MS)
+  }
+
+  await publishPosts(70)
+  expect(platform.notifier.deliveredNotifications).toHaveLength(0)
+  await publishPosts(30)
+  expect(platform.notifier.deliveredNotifications).toHaveLength(1)
 })

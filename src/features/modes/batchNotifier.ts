@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 import { isSpeechActive, type Player } from '@/features/playback/types'
-import type { PostStore } from '@/features/posts/types'
+import type { PostStore, Sync } from '@/features/posts/types'
 import type { AccountContext } from '@/services/context'
 import { loadPersistedStore } from '@/storage/persistedStore'
 import { createTaskQueue } from '@/utils/taskQueue'
@@ -22,6 +22,14 @@ type Batch = z.infer<typeof batchSchema>
 
 const NEW_BATCH: Batch = { phase: 'gathering', deliveryTimeMs: null }
 
+/** The slots kept for quiet sources, and paging in steps, leave a backlog more than this share. */
+const MIN_BACKLOG_SHARE = 1 / 3
+
+export type BatchNotifierDependencies = AccountContext & {
+  posts: PostStore
+  sync: Pick<Sync, 'state' | 'countWaitingPosts'>
+}
+
 export interface BatchNotifier {
   /** Resolves when the system has received every notification change so far. */
   flush(): Promise<void>
@@ -32,12 +40,21 @@ export interface BatchNotifier {
  * when the queue has fallen below that size.
  */
 export async function createBatchNotifier(
-  dependencies: AccountContext & { posts: PostStore; player: Player }
+  dependencies: BatchNotifierDependencies & { player: Player }
 ): Promise<BatchNotifier> {
-  const { platform, storage, i18n, modeSettings, posts, player, onClose } = dependencies
+  const { platform, storage, i18n, appSettings, modeSettings, onClose } = dependencies
+  const { posts, player, sync } = dependencies
   const { clock, notifier, crashReporter } = platform
   const batch = await loadPersistedStore(storage, 'batch', batchSchema, NEW_BATCH)
   const runTask = createTaskQueue()
+  let postCount = countPosts()
+
+  /** A small cache can have no room for a batch, so the posts that wait for room count too. */
+  function countPosts(): number {
+    const { queuedCount } = posts.state.getState()
+    if (queuedCount < appSettings.getState().cacheLimit * MIN_BACKLOG_SHARE) return queuedCount
+    return queuedCount + sync.countWaitingPosts()
+  }
 
   function enqueue(operation: () => Promise<void>): void {
     runTask(operation).catch(crashReporter.reportError)
@@ -50,7 +67,7 @@ export async function createBatchNotifier(
     // More posts can arrive before a scheduled notification appears, so it names no count.
     const body =
       deliveryTimeMs === null
-        ? i18n.t('modes.notification.body', { count: posts.state.getState().queuedCount })
+        ? i18n.t('modes.notification.body', { count: postCount })
         : i18n.t('modes.notification.scheduledBody')
     const title = i18n.t('modes.notification.title')
     const channelName = i18n.t('modes.notification.channelName')
@@ -67,7 +84,7 @@ export async function createBatchNotifier(
 
   function evaluateBatch(hasNewPosts: boolean): void {
     const { mode, batchSize } = modeSettings.getState()
-    if (mode !== 'batch' || posts.state.getState().queuedCount < batchSize) setPhase('gathering')
+    if (mode !== 'batch' || postCount < batchSize) setPhase('gathering')
     else if (isSpeechActive(player.state.getState().status)) setPhase('dismissed')
     else if (hasNewPosts && batch.getState().phase === 'gathering') setPhase('due')
     if (batch.getState().phase === 'due') enqueue(showIfDue)
@@ -80,9 +97,14 @@ export async function createBatchNotifier(
     if (deliveryTimeMs !== getQuietHoursEndMs(modeSettings.getState(), timeMs)) setPhase('due')
   }
 
-  posts.state.subscribe((current, previous) =>
-    evaluateBatch(current.queuedCount > previous.queuedCount)
-  )
+  function updatePostCount(): void {
+    const previousCount = postCount
+    postCount = countPosts()
+    evaluateBatch(postCount > previousCount)
+  }
+
+  posts.state.subscribe(updatePostCount)
+  sync.state.subscribe(updatePostCount)
   player.state.subscribe((current, previous) => {
     if (current.status !== previous.status) evaluateBatch(false)
   })

@@ -1,7 +1,11 @@
 import { createStore } from 'zustand/vanilla'
 
 import type { Post } from '@/api/generated'
-import { createBatchNotifier, type BatchNotifier } from '@/features/modes/batchNotifier'
+import {
+  createBatchNotifier,
+  type BatchNotifier,
+  type BatchNotifierDependencies,
+} from '@/features/modes/batchNotifier'
 import { createSleepTimer, type SleepTimer } from '@/features/modes/sleepTimer'
 import type { SampleSpeaker } from '@/features/voices/createSampleSpeaker'
 
@@ -24,6 +28,7 @@ export interface PlaybackServices {
 }
 
 type Dependencies = AudioSessionDependencies &
+  BatchNotifierDependencies &
   NarratorDependencies &
   PlayerDependencies &
   PlaylistDependencies &

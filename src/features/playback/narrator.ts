@@ -90,7 +90,7 @@ export function createNarrator(dependencies: NarratorDependencies, playlist: Pla
         onWord(segmentIndex, range) {
           const segment = track.segments[segmentIndex]
           if (!segment) return
-          word.setState({ range: scriptBuilder.findDisplayedRange(track.post, segment, range) })
+          word.setState({ range: scriptBuilder.findDisplayedRange(segment, range) })
         },
       })
     },

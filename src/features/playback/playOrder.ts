@@ -74,7 +74,3 @@ export function countPostsInFirstChat(queue: Queue): number {
   const [range] = listRanges(queue)
   return range ? range.end - range.start : 0
 }
-
-export function isQueued(post: CachedMessage | undefined): boolean {
-  return post?.status === 'queued' || post?.status === 'playing'
-}

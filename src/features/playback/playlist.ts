@@ -1,14 +1,14 @@
 import type { StoreApi } from 'zustand/vanilla'
 
 import type { Post } from '@/api/generated'
-import { getPostKey, type PostStore } from '@/features/posts/types'
+import { getPostKey, isQueued, type PostStore } from '@/features/posts/types'
 import type { SourceStore } from '@/features/sources/types'
 import type { ScriptBuilder } from '@/features/speech/types'
 import type { SpeechRequest, UpcomingSpeech } from '@/features/voices/types'
 import type { AccountContext } from '@/services/context'
 import { createEmitter, type Subscribable } from '@/utils/emitter'
 
-import { findPostOutsideChat, getPostAt, isQueued, type Queue } from './playOrder'
+import { findPostOutsideChat, getPostAt, type Queue } from './playOrder'
 import { INITIAL_POSITION, isSamePost, moveAnchor, type Position } from './position'
 import { createReplayStack } from './replayStack'
 import {

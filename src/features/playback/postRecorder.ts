@@ -1,6 +1,6 @@
 import type { Post } from '@/api/generated'
 import type { FinishedPost, HistoryRecorder } from '@/features/history/types'
-import { getPostKey, type PostStore } from '@/features/posts/types'
+import { getPostKey, isQueued, type PostStore } from '@/features/posts/types'
 import type { Outbox } from '@/features/reactions/types'
 import type { SourceStore } from '@/features/sources/types'
 import type { ScriptBuilder } from '@/features/speech/types'
@@ -10,7 +10,6 @@ import type { EngineId } from '@/features/voices/types'
 import { SECOND_MS } from '@/utils/duration'
 
 import { getChatTitle } from './chatTitle'
-import { isQueued } from './playOrder'
 
 export interface PostRecorderDependencies {
   posts: PostStore

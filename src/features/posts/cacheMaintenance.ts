@@ -2,16 +2,14 @@ import type { Source } from '@/features/sources/types'
 
 import { rewindCursor } from './rewind'
 import type { SyncContext } from './syncContext'
-import { getPostKey, type CachedMessage } from './types'
+import { getPostKey, isUnplayed, type CachedMessage } from './types'
 
 /** Keeps the cache consistent with the selection, Telegram's read markers and the cache limit. */
 export function startCacheMaintenance(context: SyncContext): void {
   const { appSettings, cursors, posts, sources } = context
 
   function listUnplayedPosts(chatId: number): CachedMessage[] {
-    return posts
-      .listByChat(chatId)
-      .filter(({ status }) => status === 'queued' || status === 'excluded')
+    return posts.listByChat(chatId).filter(isUnplayed)
   }
 
   function removeReadPosts({ chatId, lastReadMessageId }: Source): void {

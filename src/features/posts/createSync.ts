@@ -4,6 +4,7 @@ import { SECOND_MS } from '@/utils/duration'
 
 import { skipBacklog, skipPostsBefore } from './backlog'
 import { startCacheMaintenance } from './cacheMaintenance'
+import { listDemands } from './demand'
 import { createEditTracker } from './editTracker'
 import { startExpiry } from './expiry'
 import { createFetcher } from './fetcher'
@@ -54,6 +55,8 @@ export function createSync(
     state: fetcher.state,
     fetchPost: edits.fetchPost,
     runBackgroundFetch,
+    countWaitingPosts: () =>
+      listDemands(context).reduce((total, { waitingCount }) => total + waitingCount, 0),
     start() {
       startExpiry(context)
       startCacheMaintenance(context)

@@ -1,4 +1,4 @@
-import { getPostKey, type CachedMessage, type PostsState } from './types'
+import { getPostKey, isQueued, type CachedMessage, type PostsState } from './types'
 
 /** The cached posts in memory. No change costs more than a copy of its chat's queue. */
 export interface PostIndex {
@@ -41,7 +41,7 @@ export function createPostIndex(storedPosts: readonly CachedMessage[]): PostInde
     if (post.status === 'excluded') excludedKeys.add(key)
     else excludedKeys.delete(key)
 
-    if (post.status === 'queued' || post.status === 'playing') {
+    if (isQueued(post)) {
       finishedKeys.delete(key)
       chat.queued.set(post.messageId, post)
       changedChatIds.add(post.chatId)

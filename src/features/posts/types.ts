@@ -25,6 +25,16 @@ export function getPostKey({ chatId, messageId }: PostId): string {
   return `${chatId}:${messageId}`
 }
 
+/** Whether the post is in the queue, which includes the playing post. */
+export function isQueued(post: CachedMessage | undefined): boolean {
+  return post?.status === 'queued' || post?.status === 'playing'
+}
+
+/** Whether the post has neither started to play nor been skipped. */
+export function isUnplayed({ status }: CachedMessage): boolean {
+  return status === 'queued' || status === 'excluded'
+}
+
 export type RemovalCause = 'evicted' | 'deleted' | 'expired' | 'readElsewhere' | 'deselected'
 
 export type PostChange =
@@ -88,6 +98,8 @@ export interface BacklogSkip {
 export interface Sync extends PostSync {
   state: ReadonlyStore<SyncState>
   start(): void
+  /** The sum of `waitingCounts`, current even before `start` and during a fetch. */
+  countWaitingPosts(): number
   /** Fetches new posts and sends the outbox. Never rejects, and resolves within 25 s. */
   runBackgroundFetch(): Promise<void>
   /** Skips all of the chat's posts, cached or not, except the playing one. Works offline. */

@@ -45,7 +45,7 @@ export async function createSpeechServices(
   return {
     scriptBuilder: {
       buildScript: pipeline.buildScript,
-      findDisplayedRange: (_post, segment, wordRange) => findDisplayedRange(segment, wordRange),
+      findDisplayedRange,
       estimateDurationSec,
       estimateHeadlineSec,
     },

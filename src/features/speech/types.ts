@@ -25,8 +25,8 @@ export interface SpeechScript {
 /** Turns posts into speech text under the reading rules. */
 export interface ScriptBuilder {
   buildScript(post: Post, options: { includesSender: boolean }): SpeechScript
-  /** Maps `wordRange` in a segment from `buildScript` to its range in `post.text`, if displayed. */
-  findDisplayedRange(post: Post, segment: Segment, wordRange: TextRange): TextRange | null
+  /** Maps `wordRange` in a segment from `buildScript` to its range in `Post.text`, if displayed. */
+  findDisplayedRange(segment: Segment, wordRange: TextRange): TextRange | null
   /** Estimates the speech time at rate 1 without building a script; cheap enough for a queue. */
   estimateDurationSec(post: Post): number
   /** The same for the headline reading. */

@@ -2,6 +2,8 @@ import { z } from 'zod'
 
 import {
   getPostKey,
+  isQueued,
+  isUnplayed,
   type CachedMessage,
   type PostChange,
   type PostStore,
@@ -26,10 +28,6 @@ type Dependencies = AccountContext & {
 function serializeExclusionRules(rules: ReadingRules): string {
   const { omitsFooters, excludesDuplicates, muteWords, maxPostAgeHours } = rules
   return JSON.stringify([omitsFooters, excludesDuplicates, muteWords, maxPostAgeHours])
-}
-
-function isUnplayed({ status }: CachedMessage): boolean {
-  return status === 'queued' || status === 'excluded'
 }
 
 /** Keeps the `excluded` status of the cached posts in line with the reading rules. */
@@ -160,7 +158,7 @@ export async function applyExclusions(dependencies: Dependencies): Promise<void>
       for (const post of change.posts) {
         const key = getPostKey(post)
         if (post.originalKey) duplicateKeysByOriginal.get(post.originalKey)?.delete(key)
-        if (post.status === 'queued' || post.status === 'playing') releaseDuplicates(key)
+        if (isQueued(post)) releaseDuplicates(key)
         else duplicateKeysByOriginal.delete(key)
       }
     }

@@ -1,4 +1,4 @@
-import { getPostKey, type CachedMessage, type PostStore } from '@/features/posts/types'
+import { getPostKey, isQueued, type CachedMessage, type PostStore } from '@/features/posts/types'
 import type { StatsRecorder } from '@/features/stats/types'
 import type { AccountContext } from '@/services/context'
 
@@ -30,8 +30,7 @@ export function recordTimeSaved(dependencies: Dependencies): void {
   const uncountedKeys = new Set(posts.listAll().filter(isUncounted).map(getPostKey))
 
   function canReturnToQueue({ originalKey }: CachedMessage): boolean {
-    const status = originalKey === null ? undefined : posts.get(originalKey)?.status
-    return status === 'queued' || status === 'playing'
+    return originalKey !== null && isQueued(posts.get(originalKey))
   }
 
   function countPost(post: CachedMessage, durationSec: number): void {

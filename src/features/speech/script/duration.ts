@@ -14,16 +14,26 @@ export function estimateTextSec(text: string): number {
   return text.length / (isSyllabic ? SYLLABIC_CHARACTERS_PER_SEC : ALPHABETIC_CHARACTERS_PER_SEC)
 }
 
-export function estimateDurationSec({ text, entities }: Post): number {
+/** The whole queue is estimated again after each post. Posts are immutable, so identity is the key. */
+function memoizeByPost(estimateSec: (post: Post) => number): (post: Post) => number {
+  const estimates = new WeakMap<Post, number>()
+  return (post) => {
+    const durationSec = estimates.get(post) ?? estimateSec(post)
+    estimates.set(post, durationSec)
+    return durationSec
+  }
+}
+
+export const estimateDurationSec = memoizeByPost(({ text, entities }) => {
   const urlLength = entities.reduce(
     (sum, { type, length }) => sum + (type === 'url' ? length : 0),
     0
   )
   return POST_OVERHEAD_SEC + estimateTextSec(text.slice(0, Math.max(0, text.length - urlLength)))
-}
+})
 
-export function estimateHeadlineSec(post: Post): number {
+export const estimateHeadlineSec = memoizeByPost((post) => {
   const opening = post.text.slice(0, 400)
   const headlineSec = estimateTextSec(OPENING_SENTENCE.exec(opening)?.[0] ?? opening)
   return Math.min(estimateDurationSec(post), POST_OVERHEAD_SEC + headlineSec)
-}
+})
