@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { ICON_SIZE, useTheme, type ColorName } from '@/theme'
@@ -12,7 +12,7 @@ type IconProps = {
 }
 
 /** A decorative icon; the control around it carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'text',
   size = ICON_SIZE,
@@ -24,4 +24,4 @@ export function Icon({
       <Glyph color={colors[color]} fill={isFilled ? colors[color] : 'none'} size={size} />
     </View>
   )
-}
+})

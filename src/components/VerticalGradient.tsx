@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from 'react'
+import { memo, useId, type ReactElement } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 
@@ -12,7 +12,7 @@ type VerticalGradientProps = {
   style?: StyleProp<ViewStyle>
 }
 
-export function VerticalGradient({
+export const VerticalGradient = memo(function VerticalGradient({
   topColor,
   bottomColor,
   topOpacity = 1,
@@ -33,7 +33,7 @@ export function VerticalGradient({
       </Svg>
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   gradient: { pointerEvents: 'none' },

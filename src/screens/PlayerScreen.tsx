@@ -22,14 +22,15 @@ export function PlayerScreen(): ReactElement {
   const navigation = useNavigation()
   const { sources, sync } = useAccountServices()
   const post = usePlayerState((state) => state.post)
-  const status = usePlayerState((state) => state.status)
+  // The status changes twice a post, and matters here only while there is none.
+  const emptyStatus = usePlayerState((state) => (state.post ? null : state.status))
   const hasSources = useStore(sources.state, ({ selected }) => selected.length > 0)
-  const isFetching = useStore(sync.state, (state) => state.isFetching)
+  const isFetching = useStore(sync.state, (state) => !post && state.isFetching)
   const [lastChatId, setLastChatId] = useState(post?.chatId ?? null)
   if (post && post.chatId !== lastChatId) setLastChatId(post.chatId)
   const title = t('common.tabs.Player')
 
-  if (!post && status === 'idle' && !hasSources) {
+  if (emptyStatus === 'idle' && !hasSources) {
     return (
       <Screen title={title}>
         <EmptyState
@@ -47,7 +48,7 @@ export function PlayerScreen(): ReactElement {
   }
 
   // The controls keep their position in the tree, so that focus survives the end of the queue.
-  const isLoading = !post && isFetching && (status === 'idle' || status === 'preparing')
+  const isLoading = isFetching && (emptyStatus === 'idle' || emptyStatus === 'preparing')
   const isCaughtUp = !post && !isLoading
   return (
     <ChatTheme chatId={post?.chatId ?? null}>

@@ -1,4 +1,10 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react'
+import {
+  createContext,
+  useContext,
+  useDeferredValue,
+  type ReactElement,
+  type ReactNode,
+} from 'react'
 
 import { getTheme, LIGHT_THEME, type Theme } from './theme'
 
@@ -17,5 +23,7 @@ type ChatThemeProps = {
 /** Gives its descendants the chat's hue. */
 export function ChatTheme({ chatId, children }: ChatThemeProps): ReactElement {
   const { isDark } = useTheme()
-  return <ThemeContext value={getTheme(isDark, chatId)}>{children}</ThemeContext>
+  // A new hue renders every descendant, so it follows the new content in an interruptible render.
+  const deferredChatId = useDeferredValue(chatId)
+  return <ThemeContext value={getTheme(isDark, deferredChatId)}>{children}</ThemeContext>
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import SkipForward from 'lucide-react-native/icons/skip-forward'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -69,10 +69,10 @@ function MiniPlayerCard({ post }: { post: Post }): ReactElement {
   )
 }
 
-export function MiniPlayer(): ReactElement | null {
+export const MiniPlayer = memo(function MiniPlayer(): ReactElement | null {
   const post = usePlayerState((state) => state.post)
   return post && <MiniPlayerCard post={post} />
-}
+})
 
 const useStyles = createThemedStyles((colors) => ({
   card: {

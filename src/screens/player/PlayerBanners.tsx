@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query'
 import BatteryWarning from 'lucide-react-native/icons/battery-warning'
 import PhoneCall from 'lucide-react-native/icons/phone-call'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
@@ -78,7 +78,7 @@ function BatteryNotice(): ReactElement | null {
   )
 }
 
-export function PlayerBanners(): ReactElement {
+export const PlayerBanners = memo(function PlayerBanners(): ReactElement {
   return (
     <View style={styles.banners}>
       <ErrorBanner />
@@ -87,7 +87,7 @@ export function PlayerBanners(): ReactElement {
       <BatteryNotice />
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   banners: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check'
 import Newspaper from 'lucide-react-native/icons/newspaper'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
@@ -13,7 +13,7 @@ import { createThemedStyles, RADIUS, SPACING, useIsLargeText } from '@/theme'
 
 import { MAX_CONTROL_FONT_SCALE } from './layout'
 
-function HeadlinesSwitch(): ReactElement {
+const HeadlinesSwitch = memo(function HeadlinesSwitch(): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
   const isLargeText = useIsLargeText()
@@ -44,7 +44,7 @@ function HeadlinesSwitch(): ReactElement {
       </View>
     </Touchable>
   )
-}
+})
 
 type PostBylineProps = { post: Post }
 

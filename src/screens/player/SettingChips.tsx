@@ -3,7 +3,7 @@ import Gauge from 'lucide-react-native/icons/gauge'
 import InfinityIcon from 'lucide-react-native/icons/infinity'
 import Layers from 'lucide-react-native/icons/layers'
 import MicVocal from 'lucide-react-native/icons/mic-vocal'
-import { useState, type ReactElement } from 'react'
+import { memo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
@@ -19,7 +19,7 @@ import { SPACING, useIsLargeText } from '@/theme'
 import { CollapsibleChip } from './CollapsibleChip'
 import { usePlayerLayout } from './layout'
 
-export function SettingChips(): ReactElement {
+export const SettingChips = memo(function SettingChips(): ReactElement {
   const { t, i18n } = useTranslation()
   const navigation = useNavigation()
   const { profiles, modeSettings } = useServices()
@@ -61,7 +61,7 @@ export function SettingChips(): ReactElement {
       <SpeedSheet isVisible={openSheet === 'speed'} onClose={() => setOpenSheet(null)} />
     </>
   )
-}
+})
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },

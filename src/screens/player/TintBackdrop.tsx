@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react'
+import { memo, useEffect, useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 
@@ -27,7 +27,9 @@ function FadingLayer(colorProps: LayerProps): ReactElement {
 type TintBackdropProps = { isTinted: boolean }
 
 /** Fades the chat's hue in over the previous one. */
-export function TintBackdrop({ isTinted }: TintBackdropProps): ReactElement {
+export const TintBackdrop = memo(function TintBackdrop({
+  isTinted,
+}: TintBackdropProps): ReactElement {
   const { colors } = useTheme()
   const topColor = isTinted ? colors.primarySubtle : colors.background
   const current = { topColor, bottomColor: colors.background }
@@ -40,4 +42,4 @@ export function TintBackdrop({ isTinted }: TintBackdropProps): ReactElement {
       <FadingLayer key={topColor} {...current} />
     </>
   )
-}
+})

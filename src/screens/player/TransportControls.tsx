@@ -1,7 +1,7 @@
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right'
 import SkipBack from 'lucide-react-native/icons/skip-back'
 import SkipForward from 'lucide-react-native/icons/skip-forward'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { IconButton } from '@/components'
@@ -17,7 +17,9 @@ const COMPACT_SIZES = { play: 68, skip: 52 }
 
 type TransportControlsProps = { hasPost: boolean }
 
-export function TransportControls({ hasPost }: TransportControlsProps): ReactElement {
+export const TransportControls = memo(function TransportControls({
+  hasPost,
+}: TransportControlsProps): ReactElement {
   const getAction = useTransportAction()
   const sizes = usePlayerLayout().isCompact ? COMPACT_SIZES : REGULAR_SIZES
   const skipProps = {
@@ -38,7 +40,7 @@ export function TransportControls({ hasPost }: TransportControlsProps): ReactEle
       </View>
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   controls: {
