@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla'
 
 import type { Post } from '@/api/generated'
 import type { Sync } from '@/features/posts/types'
-import type { Speaker } from '@/features/voices/types'
+import type { Speaker, SpeechFailure } from '@/features/voices/types'
 import type { AccountContext } from '@/services/context'
 import { MINUTE_MS, SECOND_MS } from '@/utils/duration'
 import { createEmitter } from '@/utils/emitter'
@@ -13,13 +13,7 @@ import type { Playlist } from './playlist'
 import { isSamePost } from './position'
 import type { Playback, PostRecorder } from './postRecorder'
 import { getTextShareBefore } from './track'
-import {
-  isSpeechActive,
-  type Player,
-  type PlayerError,
-  type PlayerEvent,
-  type PlayerState,
-} from './types'
+import { isSpeechActive, type Player, type PlayerEvent, type PlayerState } from './types'
 
 const PREVIOUS_POST_WINDOW_MS = 3 * SECOND_MS
 const WAITING_TIMEOUT_MS = 30 * MINUTE_MS
@@ -44,6 +38,7 @@ export function createPlayer(
   const events = createEmitter<PlayerEvent>()
   let isChangingTrack = false
   let isPauseRequested = false
+  let hasPreviousPostFailed = false
   let cancelWait: (() => void) | undefined
 
   const isActive = (): boolean => isSpeechActive(state.getState().status)
@@ -60,7 +55,6 @@ export function createPlayer(
 
   const pause = (): void => halt()
   const stop = (): void => halt({ status: 'idle' })
-  const fail = (error: PlayerError): void => halt({ error })
 
   function waitForPosts(): void {
     if (isPauseRequested || modeSettings.getState().mode === 'batch') return stop()
@@ -68,11 +62,20 @@ export function createPlayer(
     state.setState({ status: 'waiting' })
   }
 
+  /** An unreadable post stays queued. A second in a row pauses, or the queue could cycle forever. */
+  function handleSpeechFailure(failure: SpeechFailure): void {
+    const canContinue = failure === 'voiceMissing' && !hasPreviousPostFailed
+    const nextPost = canContinue ? playlist.getNextPost() : null
+    hasPreviousPostFailed = nextPost !== null
+    if (nextPost) changeTrack(() => playlist.moveToPost(nextPost))
+    else halt({ error: 'speechFailed' })
+  }
+
   const trackListener: NarrationListener = {
     onSegmentStart: () => state.setState({ status: 'playing' }),
     onFinish: () => changeTrack(finishTrack),
     onStopped: speak,
-    onError: () => fail('speechFailed'),
+    onError: handleSpeechFailure,
   }
   const caughtUpListener = { ...trackListener, onFinish: waitForPosts, onError: waitForPosts }
 
@@ -150,6 +153,7 @@ export function createPlayer(
     const spokenShare = getTextShareBefore(track.segments, state.getState().spokenSegmentCount)
     recorder.recordHeard(describePlayback(track.post, track.listenedMs), 1 - spokenShare)
     playlist.moveForward()
+    hasPreviousPostFailed = false
     events.emit('postHeard')
   }
 

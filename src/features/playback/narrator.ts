@@ -60,7 +60,7 @@ export function createNarrator(dependencies: NarratorDependencies, playlist: Pla
       onWord: () => undefined,
       onSegmentEnd: endSegment,
       onFinish: () => endSpeech(listener.onFinish),
-      onError: () => endSpeech(listener.onError),
+      onError: (failure) => endSpeech(() => listener.onError(failure)),
       onStopped(nextIndex) {
         playlist.updateTrack({ segmentIndex: nextIndex })
         endSpeech(listener.onStopped)

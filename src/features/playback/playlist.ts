@@ -31,6 +31,8 @@ export interface Playlist {
   /** Emits when the queue has changed, after which `isStale` can be true. */
   changes: Subscribable<void>
   getTrack(): Track | null
+  /** The post that plays after the loaded one. */
+  getNextPost(): Post | null
   getUpcomingSpeech(): UpcomingSpeech
   getSpeechRequest(): SpeechRequest | null
   /** Whether the loaded post was edited, or another post should be loaded. */
@@ -72,6 +74,10 @@ export function createPlaylist(
 
   function getDuePost(): Post | null {
     return replays.getReplay(0) ?? getPostAt(getQueue(), 0)
+  }
+
+  function getNextPost(): Post | null {
+    return replays.getReplay(1) ?? getPostAt(getQueue(), track?.isReplay ? 0 : 1)
   }
 
   function isSenderDue(post: Post, previousPost: Post | null): boolean {
@@ -175,16 +181,15 @@ export function createPlaylist(
   return {
     changes,
     reload,
+    getNextPost,
     getSpeechRequest,
     getTrack: () => track,
     getUpcomingSpeech() {
       if (!track) return { play: null, next: null, nextChat: null }
-      const queue = getQueue()
-      const nextPost = replays.getReplay(1) ?? getPostAt(queue, track.isReplay ? 0 : 1)
       return {
         play: getSpeechRequest(),
-        next: buildFollowingRequest(nextPost),
-        nextChat: buildFollowingRequest(findPostOutsideChat(queue, track.post.chatId)),
+        next: buildFollowingRequest(getNextPost()),
+        nextChat: buildFollowingRequest(findPostOutsideChat(getQueue(), track.post.chatId)),
       }
     },
     isStale() {

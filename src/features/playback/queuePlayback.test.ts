@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@/utils/duration'
 
 import { createPlaybackHarness, getSentences } from '../../../test/createPlaybackHarness'
+import { refuseMissingLanguages } from '../../../test/fakes/refuseMissingLanguages'
 
 describe('playing the queue', () => {
   test('loads the first post without taking the audio focus', async () => {
@@ -219,5 +220,29 @@ describe('all caught up', () => {
     harness.addPosts(21)
     await harness.clock.advance(MINUTE_MS)
     expect(harness.listHistory()).toEqual([11])
+  })
+})
+
+describe('a post that no voice of the phone can read', () => {
+  async function playWithGeorgianPosts(messageIds: number[]) {
+    const harness = await createPlaybackHarness([11, 12, 13, 21])
+    refuseMissingLanguages(harness.speech)
+    for (const messageId of messageIds) harness.updatePost(messageId, { text: 'ხვალ იწვიმებს.' })
+    await harness.playToEnd()
+    return harness
+  }
+
+  test('stays queued while the other posts play, and then pauses the player', async () => {
+    const { getPost, listHistory, player, reactionIds } = await playWithGeorgianPosts([11, 13])
+    expect(listHistory()).toEqual([12, 21])
+    expect(reactionIds).toEqual([12, 21])
+    expect(getPost(11).status).toBe('queued')
+    expect(player.state.getState()).toMatchObject({ status: 'paused', error: 'speechFailed' })
+  })
+
+  test('pauses the player if the next post is unreadable too', async () => {
+    const { getLoadedId, listHistory } = await playWithGeorgianPosts([11, 12])
+    expect(listHistory()).toEqual([])
+    expect(getLoadedId()).toBe(12)
   })
 })

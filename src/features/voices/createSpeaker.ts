@@ -10,7 +10,7 @@ import { speakUtterance } from './device/speakUtterance'
 import type { VoiceSettings } from './loadVoiceSettings'
 import type { Sound, SoundListener } from './sound'
 import { POST_PAUSE_MS, SENTENCE_PAUSE_MS } from './speechTiming'
-import type { EngineId, Speaker, SpeechListener, SpeechRequest } from './types'
+import type { EngineId, Speaker, SpeechFailure, SpeechListener, SpeechRequest } from './types'
 import { hasVoiceFor } from './voice'
 
 interface Speech {
@@ -105,9 +105,9 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
     else scheduleSegment(speech, scalePause(SENTENCE_PAUSE_MS))
   }
 
-  function reportError(speech: Speech): void {
+  function reportError(speech: Speech, failure: SpeechFailure): void {
     stop()
-    speech.listener.onError()
+    speech.listener.onError(failure)
   }
 
   function followSound(speech: Speech, engine: EngineId): Omit<SoundListener, 'onError'> {
@@ -148,7 +148,7 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
       onError() {
         if (!reportSilence(speech)) return
         if (isVoiceMissing) handleMissingVoice(speech, segment)
-        else reportError(speech)
+        else reportError(speech, 'engineFailed')
       },
     })
   }
@@ -160,7 +160,7 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
     const isAddedToText = !segment.range && speech.request.segments.some(({ range }) => range)
     if (language) speech.sound = speakOnDevice(speech, { ...segment, language })
     else if (isAddedToText) advanceSegment(speech)
-    else reportError(speech)
+    else reportError(speech, 'voiceMissing')
   }
 
   function restartSentence(): void {

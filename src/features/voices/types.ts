@@ -17,6 +17,8 @@ export interface SpeechRequest {
   isEphemeral?: boolean
 }
 
+export type SpeechFailure = 'voiceMissing' | 'engineFailed'
+
 /** No method is called during `speak` or after `stop`. */
 export interface SpeechListener {
   /** The engine reports that sound has started. */
@@ -30,7 +32,7 @@ export interface SpeechListener {
   /** `stopAfterSentence` took effect before the last segment. */
   onStopped(nextIndex: number): void
   /** No engine could speak the current segment. */
-  onError(): void
+  onError(failure: SpeechFailure): void
 }
 
 /** Where the listener can go from the current position. */
