@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla'
+
 import { sleep } from '@/platform/clock'
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/utils/duration'
 
@@ -109,4 +111,20 @@ test('the keys of the store, which grow with history, are listed once', async ()
   const getAllKeys = jest.spyOn(phone.platform.keyValueStore, 'getAllKeys')
   await startApp(phone)
   expect(getAllKeys).toHaveBeenCalledTimes(1)
+})
+
+test('a start that fails leaves no sign-out sender to overwrite the next session', async () => {
+  const app = await startAppWithSources()
+  app.server.setOnline(false)
+  await app.clock.waitFor(app.services.signOut())
+  const phone = await killApp(app)
+  const networkStatus = createStore(() => ({ isOnline: true }))
+  const openSocket = jest.fn(phone.platform.network.openSocket)
+  phone.platform.network = { ...phone.platform.network, status: networkStatus, openSocket }
+  jest.spyOn(phone.platform.keyValueStore, 'getAllKeys').mockRejectedValue(new Error('I/O'))
+
+  await expect(startApp(phone)).rejects.toThrow('I/O')
+  await phone.clock.advance(MINUTE_MS)
+
+  expect(openSocket).not.toHaveBeenCalled()
 })

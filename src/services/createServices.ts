@@ -26,7 +26,9 @@ export interface Services extends AppContext, VoiceSettings {
 export async function createServices(platform: Platform): Promise<Services> {
   const storage = await openStorage(platform)
   const context = await loadAppContext(platform, storage.openScope('app'))
-  const [auth, voiceSettings] = await Promise.all([createAuth(context), loadVoiceSettings(context)])
+  const voiceSettings = await loadVoiceSettings(context)
+  // This is the last step that can fail, because it starts work that a retry would duplicate.
+  const auth = await createAuth(context)
 
   // The connection has its own reconnection and offline handling, and query retry timers would
   // stop in Android's background.
