@@ -141,7 +141,11 @@ const SYSTEM_EVENTS = [
   define(
     'mediaEvent',
     1,
-    fc.constantFrom({ type: 'headphonesRemoved' }, { type: 'focusLost', isPermanent: true }),
+    fc.constantFrom(
+      { type: 'headphonesRemoved' },
+      { type: 'duckRequested' },
+      { type: 'focusLost', isPermanent: true }
+    ),
     (world, event) => world.getPlatform().mediaSession.emit(event)
   ),
   define('setForeground', 1, fc.boolean(), (world, isForeground) =>
