@@ -43,6 +43,19 @@ it('shows only the chosen chat', async () => {
   expect(await screen.findByRole('button', { name: UNCACHED_ROW })).toBeOnTheScreen()
 })
 
+it('renders an entry that was added behind another tab only when it is opened again', async () => {
+  const { account, openTab } = await openHistory()
+  const findRows = () =>
+    screen.queryAllByRole('button', { name: SKIPPED_ROW, includeHiddenElements: true })
+  await openTab('Listen')
+
+  await act(() => account.player.skipPost(account.posts.get('-1000000001001:102')!))
+  expect(findRows()).toHaveLength(1)
+  await openTab('History')
+
+  expect(findRows()).toHaveLength(2)
+})
+
 it('replays a pressed post on the Player', async () => {
   const { account, pressButton } = await openHistory()
 

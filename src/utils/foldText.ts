@@ -19,6 +19,6 @@ export function foldText(text: string): string {
     .replace(ACCENTS, '')
     .replace(UNDECOMPOSED_LETTER, (letter) => UNDECOMPOSED_LETTERS[letter] ?? letter)
     .normalize('NFC')
-    .replace(/\s+/g, ' ')
+    .replace(/\s{2,}|[^\S ]/g, ' ')
     .trim()
 }

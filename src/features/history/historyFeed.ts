@@ -83,7 +83,10 @@ export function openHistoryFeed(log: EntryLog, clock: Clock, filter: HistoryFilt
       const matches = await readMatches(pageCount)
       if (!isLoading()) return
       matchCount += matches.length
-      if (matches.length > 0) state.setState({ entries: [...state.getState().entries, ...matches] })
+      // The first read is published even if it is empty, to replace a previous filter's entries.
+      if (matches.length > 0 || pageCount === PAGES_PER_READ.first) {
+        state.setState({ entries: [...state.getState().entries, ...matches] })
+      }
 
       if (nextPageIndex < 0) state.setState({ status: 'complete' })
       else if (matchCount >= RESULT_BATCH_SIZE) state.setState({ status: 'idle' })

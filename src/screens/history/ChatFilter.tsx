@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
-import { useState, type ReactElement } from 'react'
+import { memo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
@@ -13,7 +13,10 @@ const MAX_CHIP_COUNT = 8
 
 type ChatFilterProps = { chatId: number | null; onChange(chatId: number | null): void }
 
-export function ChatFilter({ chatId, onChange }: ChatFilterProps): ReactElement {
+export const ChatFilter = memo(function ChatFilter({
+  chatId,
+  onChange,
+}: ChatFilterProps): ReactElement {
   const { t } = useTranslation()
   const isLargeText = useIsLargeText()
   const chats = useStore(useAccountServices().history.state, (state) => state.chats)
@@ -65,7 +68,7 @@ export function ChatFilter({ chatId, onChange }: ChatFilterProps): ReactElement 
       </View>
     </ScrollView>
   )
-}
+})
 
 const styles = StyleSheet.create({
   picker: { alignItems: 'flex-start' },

@@ -5,6 +5,7 @@ import ThumbsUp from 'lucide-react-native/icons/thumbs-up'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { shallow } from 'zustand/vanilla/shallow'
 
 import { AppText, Icon, Row } from '@/components'
 import type { HistoryEntry } from '@/features/history/historyEntry'
@@ -17,6 +18,11 @@ import { useEntryActions } from './useEntryActions'
 const SPOKEN_PREVIEW_MAX_LENGTH = 160
 
 type HistoryRowProps = { entry: HistoryEntry }
+
+/** Each keystroke reads the entries from storage again, as new objects. */
+function hasEqualEntry(previous: HistoryRowProps, next: HistoryRowProps): boolean {
+  return shallow(previous.entry, next.entry)
+}
 
 export const HistoryRow = memo(function HistoryRow({ entry }: HistoryRowProps): ReactElement {
   const { t } = useTranslation()
@@ -90,7 +96,7 @@ export const HistoryRow = memo(function HistoryRow({ entry }: HistoryRowProps): 
       </View>
     </Row>
   )
-})
+}, hasEqualEntry)
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
