@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search'
 import X from 'lucide-react-native/icons/x'
-import type { ReactElement } from 'react'
+import { startTransition, useOptimistic, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View, type StyleProp, type ViewStyle } from 'react-native'
 
@@ -18,10 +18,19 @@ type SearchFieldProps = {
   style?: StyleProp<ViewStyle>
 }
 
+/** Shows each keystroke at once, and reports it in a transition, so that results never block it. */
 export function SearchField({ label, value, onChangeText, style }: SearchFieldProps): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
   const isLargeText = useIsLargeText()
+  const [text, setText] = useOptimistic(value)
+
+  function changeText(nextText: string): void {
+    startTransition(() => {
+      setText(nextText)
+      onChangeText(nextText)
+    })
+  }
 
   return (
     <View style={[styles.box, style]}>
@@ -30,20 +39,20 @@ export function SearchField({ label, value, onChangeText, style }: SearchFieldPr
         role="searchbox"
         aria-label={label}
         placeholder={isLargeText ? t('common.search') : label}
-        value={value}
-        onChangeText={onChangeText}
+        value={text}
+        onChangeText={changeText}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         style={styles.input}
       />
-      {value !== '' && (
+      {text !== '' && (
         <IconButton
           label={t('common.clearSearch')}
           icon={X}
           iconSize={18}
           variant="quiet"
-          onPress={() => onChangeText('')}
+          onPress={() => changeText('')}
         />
       )}
     </View>

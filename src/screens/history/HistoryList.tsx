@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
 import SearchX from 'lucide-react-native/icons/search-x'
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react'
+import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
@@ -22,15 +22,14 @@ import { HistoryRow } from './HistoryRow'
 
 export function HistoryList(): ReactElement {
   const { t } = useTranslation()
-  const [searchText, setSearchText] = useState('')
+  const [query, setQuery] = useState('')
   const [chatId, setChatId] = useState<number | null>(null)
-  const query = useDeferredValue(searchText)
   const { entries, status, loadMore } = useHistoryFeed({ query, chatId })
   const items = useMemo(() => groupByDay(entries), [entries])
   const isFiltered = query.trim() !== '' || chatId !== null
 
   function clearFilters(): void {
-    setSearchText('')
+    setQuery('')
     setChatId(null)
   }
 
@@ -58,11 +57,7 @@ export function HistoryList(): ReactElement {
       contentContainerStyle={LIST_CONTENT_STYLE}
       ListHeaderComponent={
         <View style={styles.filters}>
-          <SearchField
-            label={t('history.search')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          <SearchField label={t('history.search')} value={query} onChangeText={setQuery} />
           <ChatFilter chatId={chatId} onChange={setChatId} />
         </View>
       }

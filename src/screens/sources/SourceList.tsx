@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react'
+import { useCallback, useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import type { AnimatedRef } from 'react-native-reanimated'
@@ -32,7 +32,7 @@ export function SourceList(props: SourceListProps): ReactElement {
   const { t } = useTranslation()
   const { haptics } = useServices().platform
   const [isRefreshing, setIsRefreshing] = useState(false)
-  const foldedQuery = foldText(useDeferredValue(query))
+  const foldedQuery = foldText(query)
   const isSearching = foldedQuery !== ''
   const foldedTitles = useMemo(
     () => (isSearching ? sources.map(({ title }) => foldText(title)) : null),
