@@ -35,9 +35,12 @@ export function startSpeechPrefetch(
     speaker.prepare(upcoming)
   }
 
-  /** One command publishes several intermediate states; only the last is worth a request. */
+  /**
+   * One command publishes several intermediate states; only the last is worth a request. Building
+   * the upcoming scripts takes a task of its own, so that it does not delay the loaded post.
+   */
   function schedule(): void {
-    if (!isScheduled) queueMicrotask(prepare)
+    if (!isScheduled) platform.clock.setTimer(prepare, 0)
     isScheduled = true
   }
 
@@ -49,5 +52,5 @@ export function startSpeechPrefetch(
   onClose(readingRules.subscribe(schedule))
   onClose(appState.subscribe(schedule))
   // The sync starts after the player, and first removes the posts that have expired meanwhile.
-  platform.clock.setTimer(schedule, 0)
+  schedule()
 }
