@@ -15,6 +15,11 @@ export function SliderRow(range: RangeProps): ReactElement {
   const { colors } = useTheme()
   const [draggedValue, setDraggedValue] = useState<number | null>(null)
 
+  // The library treats a `value` of 0 as absent, so the slider counts steps from 1.
+  const getStepNumber = (rangeValue: number): number => 1 + Math.round((rangeValue - min) / step)
+  const getRangeValue = (stepNumber: number): number =>
+    clampToRange(min + (stepNumber - 1) * step, range)
+
   function commitValue(nextValue: number): void {
     setDraggedValue(null)
     range.onChange(clampToRange(nextValue, range))
@@ -45,18 +50,16 @@ export function SliderRow(range: RangeProps): ReactElement {
         >
           <View aria-hidden>
             <Slider
-              value={value}
-              minimumValue={min}
-              maximumValue={max}
-              step={step}
+              value={getStepNumber(value)}
+              minimumValue={1}
+              maximumValue={getStepNumber(max)}
+              step={1}
               tapToSeek
               onSlidingStart={() => setDraggedValue(value)}
-              onValueChange={(nextValue) =>
-                setDraggedValue((current) =>
-                  current === null ? null : clampToRange(nextValue, range)
-                )
+              onValueChange={(stepNumber) =>
+                setDraggedValue((current) => (current === null ? null : getRangeValue(stepNumber)))
               }
-              onSlidingComplete={commitValue}
+              onSlidingComplete={(stepNumber) => commitValue(getRangeValue(stepNumber))}
               minimumTrackTintColor={colors.primary}
               maximumTrackTintColor={colors.highlight}
               thumbTintColor={colors.primary}
