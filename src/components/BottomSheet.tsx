@@ -157,7 +157,7 @@ const SheetContent = memo(
             variant="heading"
             numberOfLines={3}
             maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-            style={styles.fill}
+            style={styles.title}
           >
             {title}
           </AppText>
@@ -194,8 +194,9 @@ const useStyles = createThemedStyles((colors) => ({
     width: '100%',
   },
   fill: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.md },
   header: {
-    alignItems: 'center',
+    alignItems: 'flex-start',
     flexDirection: 'row',
     padding: SPACING.sm,
     paddingLeft: SPACING.lg + SPACING.xs,

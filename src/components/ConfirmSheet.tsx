@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native'
 
 import { SPACING } from '@/theme'
 
-import { AppText } from './AppText'
 import { BottomSheet, useCloseSheet, type SheetProps } from './BottomSheet'
 import { Button } from './Button'
+import { SheetMessage } from './SheetMessage'
 
 type ConfirmButtonsProps = {
   confirmLabel: string
@@ -30,9 +30,7 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactElement {
   return (
     <BottomSheet isVisible={isVisible} title={title} onClose={onClose}>
-      <AppText color="textSecondary" style={styles.message}>
-        {message}
-      </AppText>
+      <SheetMessage>{message}</SheetMessage>
       <ConfirmButtons {...buttonProps} />
     </BottomSheet>
   )
@@ -54,6 +52,5 @@ function ConfirmButtons({
 }
 
 const styles = StyleSheet.create({
-  message: { paddingHorizontal: SPACING.xs },
-  buttons: { gap: SPACING.sm, paddingTop: SPACING.sm },
+  buttons: { gap: SPACING.sm },
 })

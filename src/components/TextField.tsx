@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react'
 import { View, type TextInput, type TextInputProps } from 'react-native'
 
@@ -6,21 +5,17 @@ import { createThemedStyles, RADIUS, SPACING, useIsLargeText } from '@/theme'
 
 import { AppText } from './AppText'
 import { BareInput } from './BareInput'
-import { Icon } from './Icon'
-import { useAnnouncement } from './useAnnounce'
+import { FieldMessage, type FieldMessageProps } from './FieldMessage'
 
-type TextFieldProps = Omit<TextInputProps, 'style'> & {
-  label: string
-  /** Announced when it appears. */
-  error?: string | null
-  /** Stands below the field while there is no error. */
-  hint?: string
-  /** Stands before the box: a country button. */
-  leading?: ReactNode
-  /** Stands inside the box: a show-password button. */
-  trailing?: ReactNode
-  ref?: Ref<TextInput>
-}
+type TextFieldProps = Omit<TextInputProps, 'style'> &
+  FieldMessageProps & {
+    label: string
+    /** Stands before the box: a country button. */
+    leading?: ReactNode
+    /** Stands inside the box: a show-password button. */
+    trailing?: ReactNode
+    ref?: Ref<TextInput>
+  }
 
 export function TextField({
   label,
@@ -35,12 +30,16 @@ export function TextField({
   const styles = useStyles()
   const isLargeText = useIsLargeText()
   const [isFocused, setIsFocused] = useState(false)
-  const message = error || hint
-  useAnnouncement(error)
 
   return (
     <View style={styles.field}>
-      <AppText aria-hidden variant="label" weight="semiBold">
+      <AppText
+        aria-hidden
+        variant="label"
+        weight="semiBold"
+        color="textSecondary"
+        style={styles.label}
+      >
         {label}
       </AppText>
       <View style={[styles.line, !isLargeText && styles.horizontal]}>
@@ -56,7 +55,7 @@ export function TextField({
           <BareInput
             {...inputProps}
             aria-label={label}
-            accessibilityHint={message}
+            accessibilityHint={error || hint}
             onFocus={(event) => {
               setIsFocused(true)
               onFocus?.(event)
@@ -70,20 +69,14 @@ export function TextField({
           {trailing}
         </View>
       </View>
-      {message ? (
-        <View style={styles.message}>
-          {error ? <Icon icon={CircleAlert} color="danger" size={18} /> : null}
-          <AppText variant="caption" color={error ? 'danger' : 'textSecondary'} style={styles.fill}>
-            {message}
-          </AppText>
-        </View>
-      ) : null}
+      <FieldMessage error={error} hint={hint} />
     </View>
   )
 }
 
 const useStyles = createThemedStyles((colors) => ({
   field: { gap: SPACING.sm },
+  label: { paddingHorizontal: SPACING.xs },
   line: { gap: SPACING.sm },
   horizontal: { flexDirection: 'row' },
   fill: { flex: 1 },
@@ -100,5 +93,4 @@ const useStyles = createThemedStyles((colors) => ({
   invalidBox: { borderColor: colors.danger },
   input: { minHeight: 50, paddingHorizontal: 14, paddingVertical: SPACING.md },
   multilineInput: { maxHeight: 220, minHeight: 140, textAlignVertical: 'top' },
-  message: { flexDirection: 'row', gap: 6 },
 }))

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useNavigation } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useEffect, type ReactElement } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -23,6 +24,7 @@ const EXPLAINED_ERROR_CODES = [
   'feedbackDisabled',
   'invalidRequest',
 ] as const
+const OFFLINE_STYLE = { tone: 'warning', icon: WifiOff } as const
 
 export function FeedbackScreen(): ReactElement {
   const { t } = useTranslation()
@@ -56,7 +58,12 @@ export function FeedbackScreen(): ReactElement {
       onBack={navigation.goBack}
       footer={<Button label={t('feedback.send')} isBusy={isPending} onPress={submitForm} />}
     >
-      {error && <Banner tone="danger" message={t(`feedback.errors.${errorKey}`)} />}
+      {error && (
+        <Banner
+          {...(errorKey === 'network' ? OFFLINE_STYLE : { tone: 'danger' })}
+          message={t(`feedback.errors.${errorKey}`)}
+        />
+      )}
       <TextField
         label={t('feedback.message')}
         hint={t('feedback.messageHint')}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { AppText, BareInput, useAnnouncement } from '@/components'
+import { AppText, BareInput, FieldMessage } from '@/components'
 import { createThemedStyles, RADIUS, SPACING } from '@/theme'
 
 type CodeInputProps = {
@@ -19,7 +19,6 @@ export function CodeInput({ label, length, error, ...inputProps }: CodeInputProp
   const styles = useStyles()
   const [isFocused, setIsFocused] = useState(false)
   const activeIndex = isFocused ? Math.min(value.length, length - 1) : null
-  useAnnouncement(error)
 
   return (
     <View style={styles.field}>
@@ -54,11 +53,7 @@ export function CodeInput({ label, length, error, ...inputProps }: CodeInputProp
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
-      {error && (
-        <AppText variant="caption" color="danger">
-          {error}
-        </AppText>
-      )}
+      <FieldMessage error={error} />
     </View>
   )
 }

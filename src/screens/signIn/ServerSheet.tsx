@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next'
 import { getErrorCode } from '@/api/ApiError'
 import { getServerInfo } from '@/api/http'
 import {
-  AppText,
   BottomSheet,
   Button,
+  SheetMessage,
   TextField,
   useCloseSheet,
   type SheetProps,
@@ -55,7 +55,7 @@ function ServerForm(): ReactElement {
 
   return (
     <>
-      <AppText color="textSecondary">{t('signIn.server.description')}</AppText>
+      <SheetMessage>{t('signIn.server.description')}</SheetMessage>
       <TextField
         label={t('signIn.server.label')}
         placeholder="https://earshot.example.org"

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 
 import { getErrorCode } from '@/api/ApiError'
-import { AppText, Banner, Button, Card, Row, useCloseSheet } from '@/components'
+import { Banner, Button, Card, Row, Section, SheetMessage, useCloseSheet } from '@/components'
 import { RECENT_PERIOD_MS } from '@/features/sources/largeBacklogs'
 import type { Source } from '@/features/sources/types'
 import { useAccountServices, useServices } from '@/services/ServicesContext'
@@ -34,24 +34,21 @@ export function BacklogOffer({ backlogs, onDone }: BacklogOfferProps): ReactElem
 
   return (
     <>
-      <AppText color="textSecondary">{t('sources.backlog.message')}</AppText>
-      <Card>
-        {backlogs.slice(0, MAX_LISTED_SOURCES).map(({ chatId, title, unread }) => (
-          <Row
-            key={chatId}
-            title={title}
-            titleLineCount={1}
-            subtitle={t('sources.unread', { count: unread })}
-            leading={<SourceAvatar chatId={chatId} title={title} size={40} />}
-          />
-        ))}
-        {unlistedCount > 0 && <Row title={t('sources.backlog.more', { total: unlistedCount })} />}
-      </Card>
-      {marksRead && (
-        <AppText variant="caption" color="textSecondary">
-          {t('sources.backlog.readNote')}
-        </AppText>
-      )}
+      <SheetMessage>{t('sources.backlog.message')}</SheetMessage>
+      <Section note={marksRead ? t('sources.backlog.readNote') : undefined}>
+        <Card>
+          {backlogs.slice(0, MAX_LISTED_SOURCES).map(({ chatId, title, unread }) => (
+            <Row
+              key={chatId}
+              title={title}
+              titleLineCount={1}
+              subtitle={t('sources.unread', { count: unread })}
+              leading={<SourceAvatar chatId={chatId} title={title} size={40} />}
+            />
+          ))}
+          {unlistedCount > 0 && <Row title={t('sources.backlog.more', { total: unlistedCount })} />}
+        </Card>
+      </Section>
       {error && <Banner tone="danger" message={getRequestError(t, getErrorCode(error))} />}
       <Button
         label={t('sources.backlog.recent')}

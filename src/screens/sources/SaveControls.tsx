@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { AppText, BottomSheet, Button, SectionHeader, useCloseSheet } from '@/components'
+import { BottomSheet, Button, SectionHeader, SheetMessage, useCloseSheet } from '@/components'
 import { listLargeBacklogs } from '@/features/sources/largeBacklogs'
 import { hasChanges } from '@/features/sources/selectionDraft'
 import type { SourceChoice } from '@/features/sources/types'
@@ -101,7 +101,7 @@ export function SaveControls({ choices, isSearching, onFinish }: SaveControlsPro
         title={t('sources.unsaved.title')}
         onClose={closeSheet}
       >
-        <AppText color="textSecondary">{t('sources.unsaved.message')}</AppText>
+        <SheetMessage>{t('sources.unsaved.message')}</SheetMessage>
         {!hasSaved && <TelegramSwitches />}
         <SheetButton label={t('common.save')} onPress={() => saveChoices(destination)} />
         <SheetButton
