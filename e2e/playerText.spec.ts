@@ -50,3 +50,12 @@ test('scrolling by hand suspends following until the button is tapped', async ({
   await app.getButton('Follow the voice').click()
   await expect(sentence).toBeInViewport()
 })
+
+test('a long link is shown as its site', async ({ app, page }) => {
+  await app.openWithSources([TECH_DAILY.title])
+  await skipQueue(app)
+  await app.telegram.publishMessage(TECH_DAILY.chatId, {
+    text: 'The timetable is at https://example.org/trains/2027/spring-timetable today.',
+  })
+  await expect(page.getByTestId('post-text')).toHaveText('The timetable is at example.org/… today.')
+})

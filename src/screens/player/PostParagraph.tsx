@@ -4,6 +4,7 @@ import { Text } from 'react-native'
 import { useStore } from 'zustand'
 
 import { AppText } from '@/components'
+import { shortenLinks } from '@/features/speech/text/links'
 import type { TextRange } from '@/features/speech/types'
 import { useAccountServices } from '@/services/ServicesContext'
 import { createThemedStyles, SPACING } from '@/theme'
@@ -13,6 +14,10 @@ import { usePlayerState } from './usePlayerState'
 
 /** The post size is large already; past this scale a long word would not fit a narrow phone. */
 const MAX_FONT_SCALE = 1.5
+
+function sliceText(text: string, start: number, end: number): string {
+  return shortenLinks(text.slice(start, end))
+}
 
 type SpokenSentenceProps = { text: string; span: TextRange }
 
@@ -26,13 +31,13 @@ function SpokenSentence({ text, span }: SpokenSentenceProps): ReactElement {
 
   return (
     <Text testID="spoken-sentence" style={styles.spokenSentence}>
-      {text.slice(span.start, wordStart)}
+      {sliceText(text, span.start, wordStart)}
       {wordStart < wordEnd && (
         <Text testID="spoken-word" style={styles.spokenWord}>
-          {text.slice(wordStart, wordEnd)}
+          {sliceText(text, wordStart, wordEnd)}
         </Text>
       )}
-      {text.slice(wordEnd, span.end)}
+      {sliceText(text, wordEnd, span.end)}
     </Text>
   )
 }
@@ -73,14 +78,14 @@ export const PostParagraph = memo(function PostParagraph({
     >
       {block.spans.map((span) => {
         const { start, end, segmentIndex } = span
-        if (segmentIndex === null) return text.slice(start, end)
+        if (segmentIndex === null) return sliceText(text, start, end)
         return (
           // Without a role, React Native presents each pressable sentence as a link.
           <Text key={start} role="none" onPress={() => onSelectSegment(segmentIndex)}>
             {span === spokenSpan ? (
               <SpokenSentence text={text} span={span} />
             ) : (
-              text.slice(start, end)
+              sliceText(text, start, end)
             )}
           </Text>
         )

@@ -5,6 +5,8 @@ import { getPostPreview } from './postPreview'
 
 test.each<[Partial<Post>, string]>([
   [{ text: '🔥 Road closed\n\nMap: https://example.org' }, 'Road closed Map: link'],
+  [{ text: 'Road closed\n\nhttps://example.org/map\nUntil noon' }, 'Road closed Until noon'],
+  [{ text: 'https://example.org/map' }, 'link'],
   [{ text: 'The new bridge', media: 'photo' }, 'Photo · The new bridge'],
   [{ text: '', media: 'file', fileName: 'plan.pdf' }, 'File · plan.pdf'],
   [

@@ -31,11 +31,21 @@ const LINK = new RegExp(
 )
 /** Every link contains this, and most posts do not. */
 const LINK_HINT = /:\/\/|\.[\wрубРУБ]/
+const MAX_DISPLAYED_LINK_LENGTH = 24
 const LINK_RUN = /\uE000(?:[^\p{L}\p{N}\uE000-\uE002]{0,20}\uE000)+/gu
 
 /** Replaces each link that is written out with the link placeholder. */
 export function replaceLinks(input: MappedText): MappedText {
   return LINK_HINT.test(input.text) ? replaceMatches(input, LINK, PLACEHOLDERS.link) : input
+}
+
+/** For display: removes the scheme of each web link, and the path of a long one. */
+export function shortenLinks(text: string): string {
+  if (!LINK_HINT.test(text)) return text
+  return text.replace(LINK, (link) => {
+    const address = link.replace(/^https?:\/\/(?:www\.)?/i, '')
+    return address.length > MAX_DISPLAYED_LINK_LENGTH ? address.replace(/[/?].+/, '/…') : address
+  })
 }
 
 /** Merges link placeholders that have no word between them. */
