@@ -6,6 +6,7 @@ type VerticalGradientProps = {
   topColor: string
   bottomColor: string
   topOpacity?: number
+  bottomOpacity?: number
   /** The fraction of the height at which `bottomColor` is reached. */
   endOffset?: number
   /** Replaces the default, which fills the parent. */
@@ -16,6 +17,7 @@ export const VerticalGradient = memo(function VerticalGradient({
   topColor,
   bottomColor,
   topOpacity = 1,
+  bottomOpacity = 1,
   endOffset = 1,
   style = StyleSheet.absoluteFill,
 }: VerticalGradientProps): ReactElement {
@@ -26,7 +28,7 @@ export const VerticalGradient = memo(function VerticalGradient({
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset={0} stopColor={topColor} stopOpacity={topOpacity} />
-            <Stop offset={endOffset} stopColor={bottomColor} />
+            <Stop offset={endOffset} stopColor={bottomColor} stopOpacity={bottomOpacity} />
           </LinearGradient>
         </Defs>
         <Rect width={1} height={1} fill={`url(#${gradientId})`} />

@@ -51,12 +51,17 @@ export const DARK_COLORS: Colors = {
 
 const PRESSED_OVERLAY_OPACITY = 0.12
 
-/** Returns the pressed state of `background`: `foreground` blended over it. Both are `#RRGGBB`. */
+/** Returns the pressed state of `background`. */
 export function getPressedColor(background: string, foreground: string): string {
+  return blendColors(background, foreground, PRESSED_OVERLAY_OPACITY)
+}
+
+/** Returns `foreground` at `opacity` over `background`. Both are `#RRGGBB`. */
+export function blendColors(background: string, foreground: string, opacity: number): string {
   const channels = [1, 3, 5].map((offset) => {
     const from = parseInt(background.slice(offset, offset + 2), 16)
     const to = parseInt(foreground.slice(offset, offset + 2), 16)
-    return Math.round(from + (to - from) * PRESSED_OVERLAY_OPACITY)
+    return Math.round(from + (to - from) * opacity)
   })
   return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`
 }

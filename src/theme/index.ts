@@ -1,5 +1,5 @@
 export { AVATAR_TEXT_COLOR, getChatTint } from './chatTints'
-export { getPressedColor, type ColorName, type Colors } from './colors'
+export { blendColors, getPressedColor, type ColorName, type Colors } from './colors'
 export { createThemedStyles } from './createThemedStyles'
 export * from './metrics'
 export { getTheme, type Theme } from './theme'

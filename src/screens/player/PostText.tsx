@@ -2,50 +2,50 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import Eye from 'lucide-react-native/icons/eye'
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import TextAlignStart from 'lucide-react-native/icons/text-align-start'
-import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react'
+import { memo, useCallback, useMemo, useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import type { Post } from '@/api/generated'
-import { Chip, VerticalGradient } from '@/components'
+import { Chip } from '@/components'
 import { isSamePost } from '@/features/playback/position'
 import { isHeadline } from '@/features/playback/types'
+import type { Segment } from '@/features/speech/types'
 import { useAccountServices } from '@/services/ServicesContext'
-import { FLOATING_SHADOW, SPACING, useIsLargeText, useTheme } from '@/theme'
+import { FLOATING_SHADOW, SPACING, useIsLargeText } from '@/theme'
 
 import { CollapsibleChip } from './CollapsibleChip'
 import { PostAttachments } from './PostAttachments'
 import { PostParagraph } from './PostParagraph'
 import { SponsoredSlot } from './SponsoredSlot'
 import { buildTextBlocks, maskSpoilers, type TextBlock } from './textBlocks'
+import { TextFades } from './TextFades'
 import { usePlayerState } from './usePlayerState'
 import { useSpeechFollowing } from './useSpeechFollowing'
 
-const FADE_HEIGHT = 36
 /** Lets the end of the text scroll clear of the floating button. */
 const END_PADDING = 64
 const FIXED_CONTENT_POSITION = { disabled: true }
 
-type PostTextProps = { post: Post }
+type PostTextProps = { post: Post; segments: readonly Segment[] }
 
 /** Give it the post's key, so that the next post starts at the top and follows the speech. */
-export function PostText({ post }: PostTextProps): ReactElement {
+export const PostText = memo(function PostText({ post, segments }: PostTextProps): ReactElement {
   const { t } = useTranslation()
-  const { colors } = useTheme()
   const isLargeText = useIsLargeText()
   const { player, posts } = useAccountServices()
-  const segments = usePlayerState((state) => state.segments)
   const isHeadlineOnly = usePlayerState(isHeadline)
   const isLastOfChat = useStore(posts.state, ({ queues }) =>
     isSamePost(queues.get(post.chatId)?.at(-1) ?? null, post)
   )
   const [showsSpoilers, setShowsSpoilers] = useState(false)
+  const [viewportY, setViewportY] = useState(0)
   const text = showsSpoilers ? post.text : maskSpoilers(post)
   const blocks = useMemo(() => buildTextBlocks(post.text, segments), [post.text, segments])
   const viewportRef = useRef<View>(null)
   const listRef = useRef<FlashListRef<TextBlock>>(null)
-  const { isFollowing, resume, listProps } = useSpeechFollowing(listRef, blocks)
+  const { isFollowing, isScrolled, resume, listProps } = useSpeechFollowing(listRef, blocks)
 
   const playFromSegment = useCallback(
     (segmentIndex: number) => {
@@ -70,7 +70,12 @@ export function PostText({ post }: PostTextProps): ReactElement {
   )
 
   return (
-    <View ref={viewportRef} collapsable={false} style={styles.viewport}>
+    <View
+      ref={viewportRef}
+      collapsable={false}
+      onLayout={({ nativeEvent }) => setViewportY(nativeEvent.layout.y)}
+      style={styles.viewport}
+    >
       <FlashList
         {...listProps}
         ref={listRef}
@@ -86,12 +91,7 @@ export function PostText({ post }: PostTextProps): ReactElement {
         maintainVisibleContentPosition={FIXED_CONTENT_POSITION}
         showsVerticalScrollIndicator={false}
       />
-      <VerticalGradient
-        topColor={colors.background}
-        topOpacity={0}
-        bottomColor={colors.background}
-        style={styles.fade}
-      />
+      <TextFades viewportY={viewportY} isScrolled={isScrolled} />
       <View style={[styles.overlay, isLargeText && styles.cornerOverlay]}>
         {!isFollowing && (
           <CollapsibleChip
@@ -114,13 +114,12 @@ export function PostText({ post }: PostTextProps): ReactElement {
       </View>
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
   footer: { gap: SPACING.md, paddingBottom: END_PADDING, paddingHorizontal: SPACING.xl },
   spoilerButton: { alignSelf: 'flex-start' },
-  fade: { bottom: 0, height: FADE_HEIGHT, left: 0, position: 'absolute', right: 0 },
   overlay: {
     bottom: SPACING.xs,
     flexDirection: 'row',

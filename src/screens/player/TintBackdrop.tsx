@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { VerticalGradient } from '@/components'
 import { MOTION_DURATION_MS, useTheme } from '@/theme'
 
-const GRADIENT_END_OFFSET = 0.6
+export const GRADIENT_END_OFFSET = 0.6
 
 type LayerProps = { topColor: string; bottomColor: string }
 

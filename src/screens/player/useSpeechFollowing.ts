@@ -16,6 +16,8 @@ type List = FlashListRef<TextBlock>
 
 export interface SpeechFollowing {
   isFollowing: boolean
+  /** The start of the text is out of view. */
+  isScrolled: boolean
   resume(): void
   listProps: {
     onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void
@@ -43,6 +45,7 @@ export function useSpeechFollowing(
   const { player } = useAccountServices()
   const isMotionReduced = useReducedMotion()
   const [isFollowing, setIsFollowing] = useState(true)
+  const [isScrolled, setIsScrolled] = useState(false)
   const scrollRef = useRef({ offset: 0, targetOffset: 0 })
 
   const followSpeech = useCallback(() => {
@@ -80,6 +83,7 @@ export function useSpeechFollowing(
     const targetOffset = Math.min(maxOffset, scrollRef.current.targetOffset)
     const previousDistance = Math.abs(scrollRef.current.offset - targetOffset)
     scrollRef.current.offset = contentOffset.y
+    setIsScrolled(contentOffset.y > SCROLL_TOLERANCE)
     if (Math.abs(contentOffset.y - targetOffset) > previousDistance + SCROLL_TOLERANCE) {
       setIsFollowing(false)
     }
@@ -92,6 +96,7 @@ export function useSpeechFollowing(
 
   return {
     isFollowing,
+    isScrolled,
     resume,
     listProps: {
       onScroll: handleScroll,
