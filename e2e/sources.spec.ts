@@ -87,3 +87,14 @@ test('a large backlog can start from the last day', async ({ app }) => {
   const sentAt = await app.evaluate(({ account }) => account.posts.listAll()[0]!.sentAt)
   expect((Date.now() - Date.parse(sentAt)) / 3_600_000).toBeCloseTo(24, 0)
 })
+
+test('in landscape, Save leaves room for two rows', async ({ app, page }) => {
+  await app.openWithSources(['World Briefing', 'Tech Daily'])
+  await app.openTab('Sources')
+  await page.setViewportSize({ width: 844, height: 420 })
+  await expect(getSourceSwitch(app, 'Tech Daily')).toBeInViewport({ ratio: 0.9 })
+
+  await getSourceSwitch(app, 'Tech Daily').click()
+  await app.getButton('Save').click()
+  await expect.poll(() => getSavedTitles(app)).toEqual(['World Briefing'])
+})

@@ -27,6 +27,8 @@ type ScreenProps = {
   backdrop?: ReactNode
   /** False if the content brings its own list or fills the screen; it then gets no padding. */
   isScrollable?: boolean
+  /** Widens the column, for content that stands side by side. */
+  isWide?: boolean
   contentStyle?: StyleProp<ViewStyle>
   children: ReactNode
 }
@@ -43,6 +45,7 @@ export function Screen({
   footer,
   backdrop,
   isScrollable = true,
+  isWide,
   contentStyle,
   children,
 }: ScreenProps): ReactElement {
@@ -59,7 +62,7 @@ export function Screen({
           { paddingLeft: insets.left, paddingRight: insets.right, paddingTop: insets.top },
         ]}
       >
-        <View style={styles.column}>
+        <View style={[styles.column, isWide && styles.wideColumn]}>
           {onBack && <TopBar title={title} subtitle={subtitle} action={action} onBack={onBack} />}
           <View style={styles.fill}>
             {isScrollable ? (
@@ -87,6 +90,7 @@ const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   column: { alignSelf: 'center', flex: 1, maxWidth: MAX_CONTENT_WIDTH, width: '100%' },
+  wideColumn: { maxWidth: MAX_CONTENT_WIDTH * 1.5 },
   content: { ...LIST_CONTENT_STYLE, flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.xs },
   footer: {
     gap: SPACING.sm,

@@ -10,6 +10,7 @@ import { useAccountServices } from '@/services/ServicesContext'
 import { ChatTheme, SPACING } from '@/theme'
 
 import { CaughtUp } from './player/CaughtUp'
+import { usePlayerLayout } from './player/layout'
 import { LoadedPost } from './player/LoadedPost'
 import { PlayerFrame } from './player/PlayerFrame'
 import { PlayerSkeleton } from './player/PlayerSkeleton'
@@ -28,6 +29,7 @@ export function PlayerScreen(): ReactElement {
   const isFetching = useStore(sync.state, (state) => !post && state.isFetching)
   const [lastChatId, setLastChatId] = useState(post?.chatId ?? null)
   if (post && post.chatId !== lastChatId) setLastChatId(post.chatId)
+  const { isSideBySide } = usePlayerLayout()
   const title = t('common.tabs.Player')
 
   if (emptyStatus === 'idle' && !hasSources) {
@@ -54,6 +56,7 @@ export function PlayerScreen(): ReactElement {
     <ChatTheme chatId={post?.chatId ?? null}>
       <Screen
         isScrollable={false}
+        isWide={isSideBySide}
         title={isCaughtUp ? title : undefined}
         action={<QueueButton style={styles.queueButton} />}
         backdrop={<TintBackdrop isTinted={post !== null} />}

@@ -2,12 +2,13 @@ import type { FlashListRef } from '@shopify/flash-list'
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
 import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useAnimatedRef } from 'react-native-reanimated'
 import { shallow } from 'zustand/vanilla/shallow'
 
 import { Button, IconButton, Screen } from '@/components'
 import { listChoices, regroupDraft } from '@/features/sources/selectionDraft'
-import { useIsLargeText } from '@/theme'
+import { SPACING, useIsLargeText } from '@/theme'
 
 import { EmptyListing } from './sources/ListingStates'
 import type { ListItem } from './sources/listItems'
@@ -17,6 +18,9 @@ import { SourceSheets } from './sources/SourceSheets'
 import { useListing } from './sources/useListing'
 import { useSelectionEditor } from './sources/useSelectionEditor'
 
+/** In a lower window, as in landscape, a footer would leave the list one row. */
+const FOOTER_MIN_HEIGHT = 480
+
 export function SourcesScreen(): ReactElement {
   const { t } = useTranslation()
   const listing = useListing()
@@ -24,6 +28,7 @@ export function SourcesScreen(): ReactElement {
   const [query, setQuery] = useState('')
   const listRef = useAnimatedRef<FlashListRef<ListItem>>()
   const choices = useMemo(() => listChoices(draft, listing.sources), [draft, listing.sources])
+  const hasFooter = useWindowDimensions().height >= FOOTER_MIN_HEIGHT
   const isGrouped = shallow(draft.selectedIds, draft.groupedIds)
 
   function changeQuery(nextQuery: string): void {
@@ -48,16 +53,21 @@ export function SourcesScreen(): ReactElement {
       </Screen>
     )
   }
+
+  const saveControls = (
+    <SaveControls choices={choices} isSearching={query !== ''} onFinish={finishEditing} />
+  )
   return (
     <Screen
       title={t('common.tabs.Sources')}
       isScrollable={false}
       action={
-        !isGrouped && draft.selectedIds.length > 1 && <ReorderButton onPress={showPlayOrder} />
+        <View style={styles.actions}>
+          {!isGrouped && draft.selectedIds.length > 1 && <ReorderButton onPress={showPlayOrder} />}
+          {!hasFooter && <View style={styles.save}>{saveControls}</View>}
+        </View>
       }
-      footer={
-        <SaveControls choices={choices} isSearching={query !== ''} onFinish={finishEditing} />
-      }
+      footer={hasFooter && saveControls}
     >
       <SourceList
         listing={listing}
@@ -83,3 +93,8 @@ function ReorderButton({ onPress }: ReorderButtonProps): ReactElement {
     <Button {...buttonProps} variant="text" />
   )
 }
+
+const styles = StyleSheet.create({
+  actions: { alignItems: 'center', flexDirection: 'row' },
+  save: { paddingHorizontal: SPACING.sm },
+})
