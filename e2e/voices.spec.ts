@@ -150,3 +150,30 @@ test('leaving the editor with unsaved changes asks first', async ({ app, page })
   await app.getButton('Keep editing').click()
   await expect(page.getByRole('radio', { name: 'Male', exact: true })).toBeChecked()
 })
+
+test('the pitch slider follows a drag to its end and a tap on its centre', async ({
+  app,
+  page,
+}) => {
+  await app.openWithSources([WORLD_BRIEFING.title])
+  await openNewVoice(app)
+  const slider = page.getByRole('slider', { name: 'Pitch' })
+  const { x, y, width, height } = (await slider.boundingBox())!
+
+  await page.mouse.move(x + width / 2, y + height / 2)
+  await page.mouse.down()
+  await page.mouse.move(x + width, y + height / 2, { steps: 5 })
+  await page.mouse.up()
+  await expect(slider).toHaveAttribute('aria-valuetext', '+10')
+
+  await slider.click()
+  await expect(slider).toHaveAttribute('aria-valuetext', '0')
+})
+
+test('a cloud voice without a key offers to add one', async ({ app, page }) => {
+  await app.openWithSources([WORLD_BRIEFING.title])
+  await addActiveProfile(app, { engine: 'cloudA' })
+  await app.getButton('Play').click()
+  await app.getButton('Add a key').click()
+  await expect(page.getByRole('heading', { name: 'Google key' })).toBeVisible()
+})

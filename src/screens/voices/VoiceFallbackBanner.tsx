@@ -25,7 +25,7 @@ export function VoiceFallbackBanner(): ReactElement | null {
   const { engine, failure } = notice
   const failureClass = FAILURE_CLASSES[failure]
   const fixKey = {
-    label: t('voices.fixKey'),
+    label: t(failure === 'keyMissing' ? 'voices.addKey' : 'voices.fixKey'),
     onPress: () => navigation.navigate('ProviderKey', { engine }),
   }
   const editProfile = {
