@@ -8,11 +8,13 @@ export function BrowserTimePicker(props: TimePickerProps): ReactNode {
   return (
     <dialog
       ref={(dialog) => dialog?.showModal()}
+      className="time-picker"
       aria-label={props.title}
       onCancel={props.onCancel}
       style={{ colorScheme: props.isDark ? 'dark' : 'light' }}
     >
       <form action={(fields) => props.onConfirm(fields.get('time') as string)}>
+        <h2>{props.title}</h2>
         <input
           name="time"
           type="time"

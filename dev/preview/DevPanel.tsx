@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react'
+import { useState, useTransition, type ReactNode } from 'react'
 import { useStore } from 'zustand'
 
 import { MINUTE_MS } from '@/utils/duration'
@@ -24,14 +24,21 @@ async function publishPost({ platform, services }: Preview): Promise<string> {
   return `Published in ${source.title}.`
 }
 
+/** Requests time out during the jump, because the server's clock does not follow. */
+async function advanceClock({ platform, services }: Preview, durationMs: number): Promise<void> {
+  await platform.clock.advance(durationMs)
+  await services.account.state.getState().services?.connection.reconnect()
+}
+
 /** Does what the phone's system and Telegram's other users would do to the app. */
 export function DevPanel(preview: Preview): ReactNode {
-  const { backgroundFetch, clock, mediaSession, network, notifier, system } = preview.platform
+  const { backgroundFetch, mediaSession, network, notifier, system } = preview.platform
   const { isOnline } = useStore(network.status)
   const { isForeground } = useStore(system.appState)
   const { nowPlaying, isInCall } = useStore(mediaSession.state)
   const { visibleNotification } = useStore(notifier.state)
   const [publishResult, setPublishResult] = useState('')
+  const [isAdvancing, startAdvancing] = useTransition()
 
   return (
     <>
@@ -68,7 +75,11 @@ export function DevPanel(preview: Preview): ReactNode {
 
       <h2>Clock</h2>
       {CLOCK_STEPS_MINUTES.map((minutes) => (
-        <button key={minutes} onClick={() => void clock.advance(minutes * MINUTE_MS)}>
+        <button
+          key={minutes}
+          disabled={isAdvancing}
+          onClick={() => startAdvancing(() => advanceClock(preview, minutes * MINUTE_MS))}
+        >
           +{minutes} min
         </button>
       ))}
@@ -82,7 +93,7 @@ export function DevPanel(preview: Preview): ReactNode {
       <h2>Lock screen</h2>
       <p>
         {nowPlaying
-          ? `${nowPlaying.isPlaying ? 'Playing' : 'Paused'}: ${nowPlaying.title} · ${nowPlaying.subtitle}`
+          ? `${nowPlaying.isPlaying ? 'Playing' : 'Paused'}: ${[nowPlaying.title, nowPlaying.subtitle].filter(Boolean).join(' · ')}`
           : 'No media controls'}
       </p>
       {visibleNotification && (

@@ -32,6 +32,47 @@ textarea {
   outline: none;
 }
 
+/* A phone detaches the screens of the other tabs, so the Tab key must not reach them. */
+[aria-hidden='true']:has(h1) {
+  visibility: hidden;
+}
+
+.time-picker {
+  width: 240px;
+  padding: 24px 24px 12px;
+  border: 0;
+  border-radius: 20px;
+  font-family: Inter-Medium, sans-serif;
+  text-align: end;
+}
+.time-picker::backdrop {
+  background: rgb(13 16 26 / 50%);
+}
+.time-picker h2 {
+  margin: 0;
+  font: inherit;
+  text-align: start;
+}
+.time-picker input {
+  box-sizing: border-box;
+  width: 100%;
+  margin: 16px 0 12px;
+  padding: 12px;
+  border: 1px solid GrayText;
+  border-radius: 12px;
+  font: inherit;
+  font-size: 28px;
+}
+.time-picker button {
+  min-height: 48px;
+  padding: 0 12px;
+  border: 0;
+  background: none;
+  color: light-dark(#2f46c2, #aab8ff);
+  font: inherit;
+  cursor: pointer;
+}
+
 .workbench {
   display: flex;
   flex: 1;
@@ -46,10 +87,12 @@ textarea {
 }
 .workbench iframe {
   width: 390px;
-  height: min(844px, 94vh);
-  border: 0;
-  border-radius: 28px;
-  background: #fff;
+  height: min(820px, 100vh - 48px);
+  /* The app has no safe-area insets here, so a larger radius would cut its content. */
+  border: solid #05060a;
+  border-width: 12px;
+  border-radius: 26px;
+  background: #05060a;
 }
 .workbench aside {
   width: 340px;
@@ -80,6 +123,10 @@ textarea {
   color: inherit;
   font: inherit;
   cursor: pointer;
+}
+.workbench button:disabled {
+  opacity: 0.5;
+  cursor: progress;
 }
 .workbench button[aria-pressed='true'] {
   background: #8fa2ff;

@@ -6,6 +6,7 @@ import { createServices, type Services } from '@/services/createServices'
 import { createPreviewPlatform, type PreviewPlatform } from './createPreviewPlatform'
 import { emulateFontScale } from './fontScale'
 import type { PreviewOptions } from './options'
+import { emulateSpaceKey } from './spaceKey'
 
 export interface Preview {
   platform: PreviewPlatform
@@ -21,6 +22,7 @@ declare global {
 
 export async function startApp(container: HTMLElement, options: PreviewOptions): Promise<void> {
   if (options.fontScale !== 1) emulateFontScale(options.fontScale)
+  emulateSpaceKey()
   const platform = createPreviewPlatform(options)
   const services = await createServices(platform)
   createRoot(container).render(<App services={services} />)
