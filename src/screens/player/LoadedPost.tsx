@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { useDeferredValue, useMemo, type ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
 import type { Post } from '@/api/generated'
@@ -9,10 +9,15 @@ import { ChatHeader } from './ChatHeader'
 import { PlayerBanners } from './PlayerBanners'
 import { PostByline } from './PostByline'
 import { PostText } from './PostText'
+import { usePlayerState } from './usePlayerState'
 
 type LoadedPostProps = { post: Post }
 
 export function LoadedPost({ post }: LoadedPostProps): ReactElement {
+  const segments = usePlayerState((state) => state.segments)
+  // Laying out the text is the costliest part of a new post, so it gets a task of its own.
+  const textProps = useDeferredValue(useMemo(() => ({ post, segments }), [post, segments]))
+
   return (
     <>
       <ChatHeader post={post} />
@@ -20,7 +25,7 @@ export function LoadedPost({ post }: LoadedPostProps): ReactElement {
         <PlayerBanners />
       </ScrollView>
       <PostByline post={post} />
-      <PostText key={getPostKey(post)} post={post} />
+      <PostText key={getPostKey(textProps.post)} {...textProps} />
     </>
   )
 }
