@@ -1,27 +1,16 @@
 """Runs the application under uvicorn, for the production and the development entry points."""
 
-import gc
-
 import structlog
 import uvicorn
 from fastapi import FastAPI
 
 from earshot import __version__
+from earshot.operations.garbage_collection import tune_garbage_collector
 from earshot.operations.logs import configure_logging
 from earshot.server_options import get_uvicorn_options
 from earshot.settings import Settings
 
 logger = structlog.get_logger()
-
-
-def tune_garbage_collector() -> None:
-    """Make full collections rare: each one stalls every socket of the process.
-
-    Only a collection frees a disconnected Telethon client. These thresholds bound that garbage to
-    about a million objects; higher ones would let it grow to gigabytes.
-    """
-    gc.freeze()
-    gc.set_threshold(10_000, 10, 10)
 
 
 def run_http_server(app: FastAPI, settings: Settings, host: str, port: int) -> None:

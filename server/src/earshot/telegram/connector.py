@@ -7,6 +7,7 @@ from uuid import UUID
 
 from earshot.errors import ApiError, ErrorCode
 from earshot.leases.manager import LeaseManager
+from earshot.operations.garbage_collection import ClientCollector
 from earshot.telegram.client import ClientFactory, KeyOnlySession
 from earshot.telegram.connection import TelegramConnection
 from earshot.telegram.transport import create_transport_type
@@ -18,6 +19,7 @@ class TelegramConnector:
     ) -> None:
         self._create_client = create_client
         self._leases = leases
+        self._collector = ClientCollector()
         self._timeout_seconds = timeout_seconds
 
     @asynccontextmanager
@@ -62,3 +64,4 @@ class TelegramConnector:
                 await disconnection
             finally:
                 self._leases.release(lease)
+                self._collector.record_discarded_client()
