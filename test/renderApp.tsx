@@ -1,17 +1,20 @@
+import { timeoutManager } from '@tanstack/react-query'
 import { act, render, screen, userEvent } from '@testing-library/react-native'
 
 import { App } from '@/App'
 
 import type { TestApp } from './startApp'
 
+// The timers that collect unused queries would keep Jest alive for five minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout,
+  clearInterval,
+})
+
 /** Renders the whole app on services from startApp.ts. */
 export async function renderApp({ services, clock }: Pick<TestApp, 'services' | 'clock'>) {
-  // The timers that collect unused queries would keep Jest alive for five minutes.
-  const { queries, mutations } = services.queryClient.getDefaultOptions()
-  services.queryClient.setDefaultOptions({
-    queries: { ...queries, gcTime: Infinity },
-    mutations: { ...mutations, gcTime: Infinity },
-  })
   await render(<App services={services} />)
   const user = userEvent.setup()
 
