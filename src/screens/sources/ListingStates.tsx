@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { Banner, EmptyState, ErrorState, SkeletonRows } from '@/components'
+import { Banner, EmptyState, ErrorState, SkeletonBlock, SkeletonRows } from '@/components'
 import { useAccountServices } from '@/services/ServicesContext'
-import { SPACING } from '@/theme'
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/theme'
 
 import { getRequestError } from './errorMessages'
 import type { Listing } from './useListing'
@@ -21,7 +21,16 @@ export function EmptyListing({ listing }: ListingProps): ReactElement {
   const errorCode = listing.isOffline ? 'network' : listing.errorCode
   const refresh = (): void => void listing.refresh()
 
-  if (listing.isLoading) return <SkeletonRows rowCount={8} lineCount={2} hasAvatar />
+  if (listing.isLoading) {
+    return (
+      <>
+        <View style={styles.searchSkeleton}>
+          <SkeletonBlock height={MIN_TARGET_SIZE} radius={RADIUS.control} />
+        </View>
+        <SkeletonRows rowCount={8} lineCount={2} hasAvatar />
+      </>
+    )
+  }
   if (errorCode) {
     return (
       <ErrorState
@@ -79,5 +88,7 @@ export function ListingBanners({ listing }: ListingProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  // The margin stands in for the section header, so that the rows load where their skeleton was.
+  searchSkeleton: { marginBottom: 32 },
   banners: { gap: SPACING.sm, paddingTop: SPACING.md },
 })

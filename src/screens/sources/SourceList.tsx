@@ -85,7 +85,7 @@ export function SourceList(props: SourceListProps): ReactElement {
       contentContainerStyle={LIST_CONTENT_STYLE}
       ListEmptyComponent={isSearching ? <NoMatches onClear={() => onChangeQuery('')} /> : null}
       ListHeaderComponent={
-        <View style={isSearching && styles.searchHeader}>
+        <View style={[styles.header, isSearching && styles.searchHeader]}>
           <SearchField label={t('sources.search')} value={query} onChangeText={onChangeQuery} />
           <ListingBanners listing={listing} />
           {hasPlayOrder && (
@@ -121,5 +121,6 @@ function getItemKey(item: ListItem): string {
 }
 
 const styles = StyleSheet.create({
+  header: { paddingTop: SPACING.xs },
   searchHeader: { paddingBottom: SPACING.md },
 })
