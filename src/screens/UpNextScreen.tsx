@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import Funnel from 'lucide-react-native/icons/funnel'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
-import { useMemo, useState, type ReactElement } from 'react'
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
@@ -20,12 +20,13 @@ import {
   Row,
   Screen,
 } from '@/components'
-import { listPlayOrder } from '@/features/playback/playOrder'
+import { listPlayOrder, type Queue } from '@/features/playback/playOrder'
 import { getPostPreview } from '@/features/speech/script/postPreview'
 import { useFormatter } from '@/i18n/useFormatter'
 import { useAccountServices } from '@/services/ServicesContext'
 import { SPACING, useIsLargeText } from '@/theme'
 
+import { useQueue } from './player/useQueue'
 import { ChatHeader } from './upNext/ChatHeader'
 import { EmptyQueue } from './upNext/EmptyQueue'
 import { listQueueItems, type QueueItem } from './upNext/listItems'
@@ -34,25 +35,26 @@ import { useQueueActions } from './upNext/useQueueActions'
 import { useQueueSummary } from './upNext/useQueueSummary'
 
 export function UpNextScreen(): ReactElement {
+  // Each finished post moves every row, so the list follows in an interruptible render.
+  return <QueueView queue={useDeferredValue(useQueue())} />
+}
+
+type QueueViewProps = { queue: Queue }
+
+const QueueView = memo(function QueueView({ queue }: QueueViewProps): ReactElement {
   const { t, i18n } = useTranslation()
   const navigation = useNavigation()
   const isLargeText = useIsLargeText()
   const { formatNumber } = useFormatter()
-  const { connection, player, posts, sources, sync } = useAccountServices()
+  const { connection, posts, sync } = useAccountServices()
   const { listPostActions } = useQueueActions()
-  const selected = useStore(sources.state, (state) => state.selected)
-  const queues = useStore(posts.state, (state) => state.queues)
   const excludedCount = useStore(posts.state, (state) => state.excludedCount)
-  const anchor = useStore(player.state, (state) => state.anchor)
   const waitingCounts = useStore(sync.state, (state) => state.waitingCounts)
   const isOffline = useStore(connection.state, (state) => state.status === 'offline')
   const [expandedChatIds, setExpandedChatIds] = useState<readonly number[]>([])
   const [menuPost, setMenuPost] = useState<Post | null>(null)
 
-  const playOrder = useMemo(
-    () => listPlayOrder({ selected, queues, anchor }),
-    [anchor, queues, selected]
-  )
+  const playOrder = useMemo(() => listPlayOrder(queue), [queue])
   const items = useMemo(
     () => listQueueItems(playOrder, expandedChatIds, waitingCounts),
     [expandedChatIds, playOrder, waitingCounts]
@@ -148,7 +150,7 @@ export function UpNextScreen(): ReactElement {
       />
     </Screen>
   )
-}
+})
 
 const styles = StyleSheet.create({
   banner: { marginTop: SPACING.sm },
