@@ -107,3 +107,20 @@ test('after a revocation, the same account finds its sources and gets new posts'
     .poll(() => app.evaluate(({ account }) => account.posts.state.getState().queuedCount))
     .toBe(10)
 })
+
+test.describe('with large text on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 }, fontScale: 2 })
+
+  test('a wrong code scrolls its error into view', async ({ app, page }) => {
+    await app.open()
+    await submitPhone(app)
+    await enterCode(app, '99999')
+    await expect(page.getByText(/That code is wrong/)).toBeInViewport({ ratio: 1 })
+  })
+
+  test('a flood wait scrolls its countdown into view', async ({ app, page }) => {
+    await app.open({ fixture: 'floodWait' })
+    await submitPhone(app)
+    await expect(page.getByText(/Too many attempts/)).toBeInViewport({ ratio: 1 })
+  })
+})

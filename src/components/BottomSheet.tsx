@@ -10,14 +10,7 @@ import {
   type ReactNode,
 } from 'react'
 import { useTranslation } from 'react-i18next'
-import {
-  KeyboardAvoidingView,
-  Modal,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native'
+import { KeyboardAvoidingView, Modal, StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -29,6 +22,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createThemedStyles, MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADIUS, SPACING } from '@/theme'
 
 import { AppText } from './AppText'
+import { FormScrollView } from './FormScrollView'
 import { IconButton } from './IconButton'
 
 /** Past this scale a long word would not fit beside the close button. */
@@ -166,13 +160,9 @@ const SheetContent = memo(
         {isFullHeight ? (
           children
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
+          <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         )}
       </>
     )

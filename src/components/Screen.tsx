@@ -1,15 +1,10 @@
 import type { ReactElement, ReactNode } from 'react'
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native'
+import { KeyboardAvoidingView, View, type StyleProp, type ViewStyle } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { createThemedStyles, MAX_CONTENT_WIDTH, SPACING } from '@/theme'
 
+import { FormScrollView } from './FormScrollView'
 import { LargeTitle, TopBar } from './ScreenHeader'
 import { SnackbarHost } from './Snackbar'
 
@@ -66,10 +61,10 @@ export function Screen({
           {onBack && <TopBar title={title} subtitle={subtitle} action={action} onBack={onBack} />}
           <View style={styles.fill}>
             {isScrollable ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
+              <FormScrollView contentContainerStyle={styles.grow}>
                 {largeTitle}
                 <View style={[styles.content, contentStyle]}>{children}</View>
-              </ScrollView>
+              </FormScrollView>
             ) : (
               <>
                 {largeTitle}

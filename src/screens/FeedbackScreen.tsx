@@ -7,7 +7,7 @@ import { useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { getErrorCode } from '@/api/ApiError'
-import { Banner, Button, Screen, TextField, useSnackbar } from '@/components'
+import { Banner, Button, Screen, ScrollIntoView, TextField, useSnackbar } from '@/components'
 import {
   feedbackFormSchema,
   MESSAGE_MAX_LENGTH,
@@ -59,10 +59,12 @@ export function FeedbackScreen(): ReactElement {
       footer={<Button label={t('feedback.send')} isBusy={isPending} onPress={submitForm} />}
     >
       {error && (
-        <Banner
-          {...(errorKey === 'network' ? OFFLINE_STYLE : { tone: 'danger' })}
-          message={t(`feedback.errors.${errorKey}`)}
-        />
+        <ScrollIntoView>
+          <Banner
+            {...(errorKey === 'network' ? OFFLINE_STYLE : { tone: 'danger' })}
+            message={t(`feedback.errors.${errorKey}`)}
+          />
+        </ScrollIntoView>
       )}
       <TextField
         label={t('feedback.message')}

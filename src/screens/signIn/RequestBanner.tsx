@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { ApiErrorCode } from '@/api/ApiError'
-import { Banner } from '@/components'
+import { Banner, ScrollIntoView } from '@/components'
 import { useFormatter } from '@/i18n/useFormatter'
 
 import { getBannerError } from './errorMessages'
@@ -18,19 +18,25 @@ export function RequestBanner({ errorCode, waitSec }: RequestBannerProps): React
 
   if (waitSec > 0) {
     return (
-      <Banner
-        tone="warning"
-        icon={Timer}
-        message={t('signIn.floodWait', { time: formatTimer(waitSec) })}
-        announcement={t('signIn.floodWaitAnnouncement')}
-      />
+      <ScrollIntoView>
+        <Banner
+          tone="warning"
+          icon={Timer}
+          message={t('signIn.floodWait', { time: formatTimer(waitSec) })}
+          announcement={t('signIn.floodWaitAnnouncement')}
+        />
+      </ScrollIntoView>
     )
   }
   const message = getBannerError(t, errorCode)
   if (!message) return null
-  return errorCode === 'network' ? (
-    <Banner tone="warning" icon={WifiOff} message={message} />
-  ) : (
-    <Banner tone="danger" message={message} />
+  return (
+    <ScrollIntoView>
+      {errorCode === 'network' ? (
+        <Banner tone="warning" icon={WifiOff} message={message} />
+      ) : (
+        <Banner tone="danger" message={message} />
+      )}
+    </ScrollIntoView>
   )
 }
