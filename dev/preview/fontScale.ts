@@ -1,6 +1,6 @@
 import { Dimensions, type TextProps } from 'react-native'
 
-const TEXT_SELECTOR = '[dir="auto"], input, textarea'
+const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span, input, textarea'
 
 interface Fiber {
   type: unknown
@@ -20,6 +20,14 @@ function getScaleLimit(element: HTMLElement): number {
   return Math.min(...props.map((textProps) => textProps?.maxFontSizeMultiplier ?? Infinity))
 }
 
+/** Nested text without a size of its own has grown with its parent. */
+function inheritsFontSize(element: HTMLElement): boolean {
+  return (
+    element instanceof HTMLSpanElement &&
+    getComputedStyle(element).fontSize === getComputedStyle(element.parentElement!).fontSize
+  )
+}
+
 /** Enlarges text as the phone's text size setting does; browsers have no such setting. */
 export function emulateFontScale(fontScale: number): void {
   const getDimensions = Dimensions.get.bind(Dimensions)
@@ -30,6 +38,7 @@ export function emulateFontScale(fontScale: number): void {
     for (const element of document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)) {
       if (scaledElements.has(element)) continue
       scaledElements.add(element)
+      if (inheritsFontSize(element)) continue
       const scale = Math.min(fontScale, getScaleLimit(element))
       const { fontSize, lineHeight } = getComputedStyle(element)
       element.style.fontSize = `calc(${fontSize} * ${scale})`
