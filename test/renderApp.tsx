@@ -9,8 +9,8 @@ import type { TestApp } from './startApp'
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
   setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearTimeout,
-  clearInterval,
+  clearTimeout: (timer) => clearTimeout(Number(timer)),
+  clearInterval: (timer) => clearInterval(Number(timer)),
 })
 
 /** Renders the whole app on services from startApp.ts. */
