@@ -15,8 +15,8 @@ export function createFakeMediaSession(): FakeMediaSession {
   const events = createEmitter<MediaEvent>()
   const state: FakeMediaSession['state'] = createStore(() => ({
     nowPlaying: null as NowPlaying | null,
-    isOutputRunning: false as boolean,
-    isInCall: false as boolean,
+    isOutputRunning: false,
+    isInCall: false,
   }))
 
   /** The system reports focus changes only to an app that has requested the focus. */

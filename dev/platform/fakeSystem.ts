@@ -12,7 +12,7 @@ export interface FakeSystem extends System {
 export function createFakeSystem(): FakeSystem {
   const system: FakeSystem = {
     os: 'android',
-    appState: createStore(() => ({ isForeground: true as boolean })),
+    appState: createStore<{ isForeground: boolean }>(() => ({ isForeground: true })),
     openedUrls: [],
     hasBatteryRestriction: false,
     isSplashScreenVisible: true,
