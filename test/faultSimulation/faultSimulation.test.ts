@@ -9,8 +9,10 @@ import { SECOND_MS } from '@/utils/duration'
 import { commandArbitrary } from './commands'
 import { runSequence } from './runSequence'
 
-const SEQUENCE_COUNT = Number(process.env.FAULT_SEQUENCES ?? 200)
-const SEED = Number(process.env.FAULT_SEED ?? 1)
+// Babel would inline `process.env.NAME`, and Jest would then cache the first run's value.
+const { FAULT_SEQUENCES, FAULT_SEED } = process.env
+const SEQUENCE_COUNT = Number(FAULT_SEQUENCES ?? 200)
+const SEED = Number(FAULT_SEED ?? 1)
 const TIMEOUT_MS = 60 * SECOND_MS + SEQUENCE_COUNT * 2 * SECOND_MS
 
 /** The larger backlog exceeds the cache limit, which brings paging and eviction into play. */
