@@ -9,7 +9,6 @@ import { SECOND_MS } from '@/utils/duration'
 import { commandArbitrary } from './commands'
 import { runSequence } from './runSequence'
 
-// Babel would inline `process.env.NAME`, and Jest would then cache the first run's value.
 const { FAULT_SEQUENCES, FAULT_SEED } = process.env
 const SEQUENCE_COUNT = Number(FAULT_SEQUENCES ?? 200)
 const SEED = Number(FAULT_SEED ?? 1)

@@ -135,6 +135,25 @@ describe('a voice sample', () => {
   })
 })
 
+test('the Pause button works while the screen reader is still reading it', async () => {
+  const { clock, getStatus, mediaSession, player } = await createPlayingHarness()
+  mediaSession.emit({ type: 'duckRequested' })
+  player.toggle()
+  mediaSession.emit({ type: 'focusGained' })
+  await clock.advance(SECOND_MS)
+  expect(getStatus()).toBe('paused')
+})
+
+test('a long prompt shows as a pause, and playback resumes after it', async () => {
+  const { clock, getStatus, mediaSession } = await createPlayingHarness()
+  mediaSession.emit({ type: 'duckRequested' })
+  await clock.advance(20 * SECOND_MS)
+  expect(getStatus()).toBe('paused')
+  mediaSession.emit({ type: 'focusGained' })
+  await clock.advance(SECOND_MS)
+  expect(getStatus()).toBe('playing')
+})
+
 test('a navigation prompt pauses speech, and the sentence repeats after it', async () => {
   const { clock, listSpokenTexts, mediaSession, speech } = await createPlayingHarness()
   mediaSession.emit({ type: 'duckRequested' })

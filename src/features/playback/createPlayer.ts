@@ -18,6 +18,7 @@ import { isSpeechActive, type Player, type PlayerEvent, type PlayerState } from 
 const PREVIOUS_POST_WINDOW_MS = 3 * SECOND_MS
 const WAITING_TIMEOUT_MS = 30 * MINUTE_MS
 const FETCH_TIMEOUT_MS = 10 * SECOND_MS
+const HOLD_TIMEOUT_MS = 15 * SECOND_MS
 
 export type PlayerDependencies = AccountContext & { speaker: Speaker; sync: Pick<Sync, 'state'> }
 
@@ -56,6 +57,11 @@ export function createPlayer(
   const pause = (): void => halt()
   const stop = (): void => halt({ status: 'idle' })
 
+  function interrupt(): void {
+    const { post, isInterrupted } = state.getState()
+    halt({ isInterrupted: post !== null && !isPauseRequested && (isInterrupted || isActive()) })
+  }
+
   function waitForPosts(): void {
     if (isPauseRequested || modeSettings.getState().mode === 'batch') return stop()
     cancelWait = platform.clock.setTimer(stop, WAITING_TIMEOUT_MS)
@@ -88,6 +94,8 @@ export function createPlayer(
   }
 
   function startNarration(): void {
+    cancelWait?.()
+    if (state.getState().isInterrupted) state.setState({ isInterrupted: false })
     if (playlist.getTrack()) narrator.speakTrack(trackListener)
     else if (sync.state.getState().isFetching) waitForFetch()
     else announceCaughtUp()
@@ -100,7 +108,6 @@ export function createPlayer(
 
   /** An empty queue is not yet "caught up" while posts may be about to arrive. */
   function waitForFetch(): void {
-    cancelWait?.()
     const cancelTimer = platform.clock.setTimer(announceCaughtUp, FETCH_TIMEOUT_MS)
     const unsubscribe = sync.state.subscribe(({ isFetching }) => isFetching || announceCaughtUp())
     cancelWait = () => {
@@ -115,7 +122,6 @@ export function createPlayer(
     if (!isGranted) {
       halt({ error: 'focusRefused', isInterrupted: state.getState().isInterrupted })
     } else if (audioSession.isRunning()) {
-      state.setState({ isInterrupted: false })
       startNarration()
     }
   }
@@ -230,12 +236,17 @@ export function createPlayer(
         isPauseRequested = false
       }
     },
-    interrupt() {
-      const { post, isInterrupted } = state.getState()
-      halt({ isInterrupted: post !== null && !isPauseRequested && (isInterrupted || isActive()) })
+    interrupt,
+    holdSpeech() {
+      if (!isActive() || !playlist.getTrack()) return
+      if (isPauseRequested) return pause()
+      narrator.stop()
+      cancelWait?.()
+      cancelWait = platform.clock.setTimer(interrupt, HOLD_TIMEOUT_MS)
+      state.setState({ status: 'preparing', isInterrupted: true })
     },
     resumeAfterInterruption() {
-      if (state.getState().isInterrupted && !isActive()) speak()
+      if (state.getState().isInterrupted) speak()
     },
     dismissError: () => state.setState({ error: null }),
   }

@@ -10,10 +10,9 @@ export function handleMediaEvent(player: Player, event: MediaEvent): void {
     case 'focusLost':
       return event.isPermanent ? player.pause() : player.interrupt()
     case 'duckRequested':
-      // Speech under a prompt is unintelligible, so a post pauses. Waiting continues, because the
-      // sound is often Telegram's own notification of the awaited post.
-      if (player.state.getState().post) player.interrupt()
-      return
+      // Speech under a prompt is unintelligible, so a post is held. Waiting continues, because
+      // the sound is often Telegram's own notification of the awaited post.
+      return player.holdSpeech()
     case 'focusGained':
       return player.resumeAfterInterruption()
     case 'headphonesRemoved':

@@ -32,7 +32,7 @@ export interface PlaylistState {
 
 export interface PlayerState extends PlaylistState {
   status: PlayerStatus
-  /** Whether a transient loss of audio focus caused the pause, so that focus gain resumes. */
+  /** Whether a transient loss of audio focus caused the silence, so that focus gain resumes. */
   isInterrupted: boolean
   error: PlayerError | null
 }
@@ -70,6 +70,11 @@ export interface Player {
   pauseAfterSentence(): () => void
   /** Pauses until `resumeAfterInterruption`. */
   interrupt(): void
+  /**
+   * Silences the post until `resumeAfterInterruption`, while the button still offers Pause.
+   * TalkBack causes this each time it reads a control, including that button.
+   */
+  holdSpeech(): void
   resumeAfterInterruption(): void
   dismissError(): void
 }
