@@ -57,6 +57,12 @@ function listPackageNotices(): Notice[] {
 
 const notices = [
   { name: 'Inter', license: 'OFL-1.1', text: readFileSync('src/assets/fonts/OFL.txt', 'utf8') },
+  // The names of countries and languages, and the first day of the week.
+  {
+    name: 'Unicode CLDR',
+    license: 'Unicode-3.0',
+    text: readFileSync('src/i18n/UNICODE-LICENSE.txt', 'utf8'),
+  },
   ...listPackageNotices(),
 ].sort(
   (left, right) =>
