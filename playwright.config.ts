@@ -19,6 +19,8 @@ export default defineConfig({
   outputDir: `test-results/${E2E_PORTS.server}`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // A test that passes on its retry is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 20_000 },
