@@ -15,7 +15,8 @@ const TEST_SESSION: ActiveSession = {
 export async function createTestContext(platform = createTestPlatform(), session = TEST_SESSION) {
   const storage = await openStorage(platform)
   const appContext = await loadAppContext(platform, storage.openScope('app'))
-  const { context, close } = openAccountContext(appContext, storage, session)
+  const { context: dataContext, close } = openAccountContext(appContext, storage)
+  const context = { ...dataContext, session }
 
   return {
     platform,

@@ -58,7 +58,8 @@ export async function startSync({ environment, accountName, chatIds, cacheLimit 
     await auth.requestCode(account.fixture.phone)
     await auth.submitCode(LOGIN_CODE)
   }
-  const { context, close } = openAccountContext(appContext, storage, auth.state.getState().session!)
+  const { context: dataContext, close } = openAccountContext(appContext, storage)
+  const context = { ...dataContext, session: auth.state.getState().session! }
   const services = await createPostServices({ ...context, auth })
   const { outbox, posts, sources, sync } = services
   sync.start()

@@ -1,20 +1,15 @@
-import type { ActiveSession } from '@/features/auth/types'
 import type { CancelTimer, Clock } from '@/platform/clock'
 import type { FileStore } from '@/platform/fileStore'
 import type { Storage } from '@/storage/openStorage'
 
-import type { AccountContext, AppContext } from './context'
+import type { AccountDataContext, AppContext } from './context'
 
 export interface OpenAccountContext {
-  context: AccountContext
+  context: AccountDataContext
   close(): void
 }
 
-export function openAccountContext(
-  appContext: AppContext,
-  storage: Storage,
-  session: ActiveSession
-): OpenAccountContext {
+export function openAccountContext(appContext: AppContext, storage: Storage): OpenAccountContext {
   const { platform } = appContext
   const scope = storage.openScope('account')
   const cleanUps: (() => void)[] = []
@@ -52,7 +47,6 @@ export function openAccountContext(
       ...appContext,
       platform: { ...platform, clock, fileStore },
       storage: scope,
-      session,
       onClose(cleanUp) {
         // After one service fails to load, those that load in parallel still register theirs.
         if (isClosed) cleanUp()

@@ -9,8 +9,9 @@ import type { ReadonlyStore } from '@/utils/store'
 import { createTaskQueue } from '@/utils/taskQueue'
 
 import { openAccountContext, type OpenAccountContext } from './accountContext'
-import type { AccountContext, AppContext } from './context'
+import type { AccountContext, AccountDataContext, AppContext } from './context'
 import type { AccountServices } from './createAccountServices'
+import { startRetainedDataExpiry } from './retainedData'
 
 const OWNER_KEY = 'ownerUserId'
 
@@ -19,11 +20,15 @@ export interface AccountState {
   services: AccountServices | null
   /** Set if the account's data could not be opened. */
   loadError: Error | null
+  /** Whether the data kept while `services` is null holds text with an auto-delete time. */
+  hasExpiringText: boolean
 }
+
+const EMPTY_STATE: AccountState = { services: null, loadError: null, hasExpiringText: false }
 
 export interface AccountLifecycle {
   state: ReadonlyStore<AccountState>
-  /** Opens the account's data again after `loadError`. */
+  /** Opens the account's data again, unless its services are running. */
   reload(): Promise<void>
   signOut(): Promise<void>
 }
@@ -42,14 +47,15 @@ export async function createAccountLifecycle({
   auth,
   createAccountServices,
 }: Dependencies): Promise<AccountLifecycle> {
-  const state = createStore<AccountState>(() => ({ services: null, loadError: null }))
+  const { crashReporter, fileStore } = context.platform
+  const state = createStore(() => EMPTY_STATE)
   const runTask = createTaskQueue()
   let openContext: OpenAccountContext | null = null
 
   async function wipeAccountData(): Promise<void> {
     await Promise.all([
       storage.wipeScope('account'),
-      ...FILE_DIRECTORIES.map((directory) => context.platform.fileStore.clear(directory)),
+      ...FILE_DIRECTORIES.map((directory) => fileStore.clear(directory)),
     ])
   }
 
@@ -58,9 +64,14 @@ export async function createAccountLifecycle({
     openContext = null
   }
 
+  function replaceContext(): AccountDataContext {
+    closeContext()
+    openContext = openAccountContext(context, storage)
+    return openContext.context
+  }
+
   async function openAccount(session: ActiveSession): Promise<AccountServices> {
-    openContext = openAccountContext(context, storage, session)
-    const accountContext = openContext.context
+    const accountContext = { ...replaceContext(), session }
     // A revoked session leaves its data behind, which only the same account may open.
     const { userId } = session.account
     if ((await accountContext.storage.get(OWNER_KEY, z.string())) !== String(userId)) {
@@ -70,19 +81,32 @@ export async function createAccountLifecycle({
     return createAccountServices(accountContext)
   }
 
-  async function applySession(): Promise<void> {
-    closeContext()
-    const { session } = auth.state.getState()
-    state.setState({ services: session && (await openAccount(session)), loadError: null })
+  async function retainAccountData(loadError: Error | null): Promise<void> {
+    const dataContext = replaceContext()
+    // Background runs stay scheduled until the data has been read.
+    if (state.getState().services) state.setState({ services: null, hasExpiringText: true })
+    let hasExpiringText = true
+    try {
+      hasExpiringText = await startRetainedDataExpiry(dataContext)
+    } catch (error) {
+      crashReporter.reportError(error)
+    }
+    state.setState({ loadError, hasExpiringText })
   }
 
-  function reload(): Promise<void> {
-    return runTask(applySession).catch((cause: unknown) => {
-      closeContext()
-      context.platform.crashReporter.reportError(cause)
-      state.setState({ services: null, loadError: new Error('Account failed to open', { cause }) })
-    })
+  async function applySession(): Promise<void> {
+    const { session } = auth.state.getState()
+    if (!session) return retainAccountData(null)
+    if (session.id === state.getState().services?.session.id) return
+    try {
+      state.setState({ ...EMPTY_STATE, services: await openAccount(session) })
+    } catch (cause) {
+      crashReporter.reportError(cause)
+      await retainAccountData(new Error('Account failed to open', { cause }))
+    }
   }
+
+  const reload = (): Promise<void> => runTask(applySession)
 
   async function signOut(): Promise<void> {
     await runTask(async () => {
@@ -93,7 +117,7 @@ export async function createAccountLifecycle({
       } finally {
         // A full disk delays this write indefinitely, so the queue does not wait for it.
         void auth.signOut()
-        state.setState({ services: null, loadError: null })
+        state.setState(EMPTY_STATE)
       }
     })
     await context.storage.flush()

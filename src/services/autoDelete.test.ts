@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@/utils/duration'
 
-import { startAppWithSources, type TestApp } from '../../test/startApp'
-import { TECH_DAILY } from '../../test/startSync'
+import { startApp, startAppWithSources, type TestApp } from '../../test/startApp'
+import { createEnvironment, TECH_DAILY, WORLD_BRIEFING } from '../../test/startSync'
 
 const SECRET = '4411'
 
@@ -30,13 +30,24 @@ function getDiskText({ platform }: TestApp) {
   return [...platform.keyValueStore.records.values()].join()
 }
 
+/** The post's text is in the cache and in its History preview. */
+async function startWithHeardPost() {
+  const app = await startWithExpiringPost()
+  app.account.player.play()
+  await app.clock.advance(MINUTE_MS)
+  app.account.player.stop()
+  expect(getDiskText(app)).toContain(`door code is ${SECRET}`)
+  return app
+}
+
+async function revokeSession({ server, clock, services }: TestApp) {
+  server.getAccount().revokeSessions()
+  await clock.advanceUntil(() => services.account.state.getState().services === null)
+}
+
 describe('after the phone slept past an auto-delete time', () => {
   async function hearPostAndSleep() {
-    const app = await startWithExpiringPost()
-    app.account.player.play()
-    await app.clock.advance(MINUTE_MS)
-    app.account.player.stop()
-    expect(getDiskText(app)).toContain(`door code is ${SECRET}`)
+    const app = await startWithHeardPost()
     sleepPastExpiry(app)
     return app
   }
@@ -51,6 +62,13 @@ describe('after the phone slept past an auto-delete time', () => {
   test('a minute of running in the background erases them', async () => {
     const app = await hearPostAndSleep()
     await app.clock.advance(MINUTE_MS)
+    expect(getDiskText(app)).not.toContain('door code')
+  })
+
+  test('a background fetch erases them', async () => {
+    const app = await hearPostAndSleep()
+    app.server.setOnline(false)
+    await app.services.runBackgroundFetch()
     expect(getDiskText(app)).not.toContain('door code')
   })
 
@@ -71,5 +89,84 @@ describe('after the phone slept past an auto-delete time', () => {
     sleepPastExpiry(app)
     app.platform.system.appState.setState({ isForeground: true })
     expect(player.state.getState().post).toBeNull()
+  })
+})
+
+describe('after Telegram revoked the session', () => {
+  async function hearPostAndRevoke() {
+    const app = await startWithHeardPost()
+    await revokeSession(app)
+    return app
+  }
+
+  /** Starts a new process over a copy of the phone's stores, `downtimeMs` later. */
+  async function restartApp({ clock, platform }: TestApp, downtimeMs: number) {
+    const environment = createEnvironment()
+    const { keyValueStore, secureStore } = environment.platform
+    platform.keyValueStore.records.forEach((json, key) => keyValueStore.records.set(key, json))
+    platform.secureStore.secrets.forEach((secret, name) => secureStore.secrets.set(name, secret))
+    environment.clock.setTimeMs(clock.getTimeMs() + downtimeMs)
+    const app = await startApp(environment)
+    await app.services.storage.flush()
+    return app
+  }
+
+  test('a start before the auto-delete time keeps the text', async () => {
+    const app = await restartApp(await hearPostAndRevoke(), MINUTE_MS)
+    expect(getDiskText(app)).toContain('door code')
+  })
+
+  test('a start after it erases the text', async () => {
+    const app = await restartApp(await hearPostAndRevoke(), 2 * DAY_MS)
+    expect(getDiskText(app)).not.toContain('door code')
+  })
+
+  test('the running app erases the text when its time passes', async () => {
+    const app = await hearPostAndRevoke()
+    await app.clock.advance(DAY_MS)
+    expect(getDiskText(app)).not.toContain('door code')
+  })
+
+  test('a background run erases the text', async () => {
+    const app = await hearPostAndRevoke()
+    sleepPastExpiry(app)
+    await app.services.runBackgroundFetch()
+    expect(getDiskText(app)).not.toContain('door code')
+  })
+
+  test('background runs stay scheduled until the text is erased', async () => {
+    const app = await hearPostAndRevoke()
+    expect(app.platform.backgroundFetch.getIntervalMinutes()).toBe(15)
+    sleepPastExpiry(app)
+    await app.services.runBackgroundFetch()
+    expect(app.platform.backgroundFetch.getIntervalMinutes()).toBeNull()
+  })
+
+  test('a failure to read the data leaves the user at Sign-in', async () => {
+    const app = await startWithHeardPost()
+    jest.spyOn(app.platform.keyValueStore, 'getMany').mockRejectedValue(new Error('I/O'))
+    await revokeSession(app)
+    expect(app.services.account.state.getState().loadError).toBeNull()
+  })
+
+  test('the next sign-in queues the repeat of a post that expired unheard', async () => {
+    const app = await startAppWithSources(['Tech Daily', 'World Briefing'])
+    const { account, clock, server } = app
+    account.sync.skipBacklog(TECH_DAILY)
+    account.sync.skipBacklog(WORLD_BRIEFING)
+    await clock.advance(0)
+    const text = 'The harbour bridge closes on Monday for three weeks of repairs to its deck.'
+    const expiresAt = new Date(clock.getTimeMs() + DAY_MS).toISOString()
+    server.getAccount().getChat(TECH_DAILY).publish({ text, expiresAt })
+    await clock.advance(0)
+    server.getAccount().getChat(WORLD_BRIEFING).publish({ text })
+    await clock.advance(0)
+    expect(account.posts.state.getState().excludedCount).toBe(1)
+
+    await revokeSession(app)
+    await clock.advance(DAY_MS)
+    const { player } = await app.signIn()
+
+    expect(player.state.getState().post).toMatchObject({ chatId: WORLD_BRIEFING, text })
   })
 })

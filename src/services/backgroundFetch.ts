@@ -1,8 +1,8 @@
 import type { AccountLifecycle, AccountState } from './accountLifecycle'
 import type { AppContext } from './context'
 
-function isSignedIn({ services, loadError }: AccountState): boolean {
-  return services !== null || loadError !== null
+function needsBackgroundRuns({ services, loadError, hasExpiringText }: AccountState): boolean {
+  return services !== null || loadError !== null || hasExpiringText
 }
 
 /** Keeps the system's fetch schedule in step with the settings. Returns the task that it runs. */
@@ -13,16 +13,21 @@ export function scheduleBackgroundFetch(
   const { backgroundFetch, crashReporter } = platform
 
   async function runBackgroundFetch(): Promise<void> {
-    if (account.state.getState().loadError) await account.reload()
+    // This retries a failed load, and erases the expired text of an account that has no session.
+    await account.reload()
     const { services } = account.state.getState()
-    if (!services) return
-    await services.sync.runBackgroundFetch()
-    await services.batchNotifier.flush()
+    if (services) {
+      // The deadline timers check once a minute, which is longer than a background run.
+      services.sync.removeExpiredPosts()
+      await services.history.eraseExpiredPreviews()
+      await services.sync.runBackgroundFetch()
+      await services.batchNotifier.flush()
+    }
     await storage.flush()
   }
 
   function updateSchedule(): void {
-    const update = isSignedIn(account.state.getState())
+    const update = needsBackgroundRuns(account.state.getState())
       ? backgroundFetch.schedule(appSettings.getState().fetchMinutes, runBackgroundFetch)
       : backgroundFetch.cancel()
     update.catch(crashReporter.reportError)
@@ -30,7 +35,7 @@ export function scheduleBackgroundFetch(
 
   updateSchedule()
   account.state.subscribe((current, previous) => {
-    if (isSignedIn(current) !== isSignedIn(previous)) updateSchedule()
+    if (needsBackgroundRuns(current) !== needsBackgroundRuns(previous)) updateSchedule()
   })
   appSettings.subscribe(({ fetchMinutes }, previous) => {
     if (fetchMinutes !== previous.fetchMinutes) updateSchedule()

@@ -20,13 +20,17 @@ export interface AppContext {
 }
 
 /**
- * The context of services that live from sign-in to sign-out. When they close, the timers of
- * `platform.clock` are cancelled and writes to `storage` and `platform.fileStore` are ignored.
+ * Access to the account's stored data. When it closes, the timers of `platform.clock` are cancelled
+ * and writes to `storage` and `platform.fileStore` are ignored.
  */
-export interface AccountContext extends AppContext {
+export interface AccountDataContext extends AppContext {
   /** Wiped on sign-out. */
   storage: StorageScope
-  session: ActiveSession
   /** Registers a clean-up, such as ending a subscription to something that outlives the account. */
   onClose(cleanUp: () => void): void
+}
+
+/** The context of services that live from sign-in to sign-out. */
+export interface AccountContext extends AccountDataContext {
+  session: ActiveSession
 }

@@ -34,6 +34,8 @@ export async function createAccountServices(
     createSpeechServices({ ...context, ...postServices, ...voiceServices, stats }),
   ])
   const services = { ...postServices, ...voiceServices, ...speechServices, history, stats }
+  // The reading rules must see these removals, and the player must not load an expired post.
+  postServices.sync.removeExpiredPosts()
   const playbackServices = await createPlaybackServices({ ...context, ...services })
 
   // Posts may arrive only after the reading rules and the player have subscribed.

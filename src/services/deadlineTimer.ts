@@ -1,7 +1,7 @@
 import type { CancelTimer } from '@/platform/clock'
 import { MINUTE_MS } from '@/utils/duration'
 
-import type { AccountContext } from './context'
+import type { AccountDataContext } from './context'
 
 const CHECK_INTERVAL_MS = MINUTE_MS
 
@@ -17,7 +17,7 @@ export interface DeadlineTimer {
  * counts neither the time that the phone sleeps nor a change of the phone's time.
  */
 export function createDeadlineTimer(
-  { platform, onClose }: Pick<AccountContext, 'platform' | 'onClose'>,
+  { platform, onClose }: Pick<AccountDataContext, 'platform' | 'onClose'>,
   onDue: () => void
 ): DeadlineTimer {
   const { clock, mediaSession, system } = platform

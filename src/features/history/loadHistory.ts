@@ -29,6 +29,7 @@ export interface History extends HistoryRecorder {
   state: ReadonlyStore<HistoryState>
   openFeed(filter: HistoryFilter): HistoryFeed
   readDayTotals(dateKeys: readonly string[]): Promise<Map<string, DayTotal>>
+  eraseExpiredPreviews(): Promise<void>
   clear(): void
 }
 
@@ -47,7 +48,7 @@ export async function loadHistory(
     loadDailyRecords(context, 'history/days/', dayTotalSchema),
     storage.get(CHATS_KEY, chatsSchema),
   ])
-  await startPreviewExpiry(context, log)
+  const { eraseExpiredPreviews } = await startPreviewExpiry(context, log)
   const state = createStore<HistoryState>(() => ({ chats }))
 
   function recordChat(chatId: number, title: string): void {
@@ -88,6 +89,7 @@ export async function loadHistory(
     },
     openFeed: (filter) => openHistoryFeed(log, clock, filter),
     readDayTotals: dayTotals.read,
+    eraseExpiredPreviews,
     clear() {
       log.clear()
       dayTotals.clear()

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import type { AccountContext } from '@/services/context'
+import type { AccountDataContext } from '@/services/context'
 import { createDeadlineTimer } from '@/services/deadlineTimer'
 
 import type { EntryLog } from './entryLog'
@@ -15,8 +15,17 @@ function getEarliestExpiryMs(page: readonly HistoryEntry[]): number {
   return Math.min(...page.map((entry) => (entry.preview ? entry.expiresAtMs : null) ?? Infinity))
 }
 
+export interface PreviewExpiry {
+  eraseExpiredPreviews(): Promise<void>
+  /** Whether a stored preview has an auto-delete time. */
+  hasExpiringPreviews(): boolean
+}
+
 /** Erases each preview when its post's auto-delete time passes. */
-export async function startPreviewExpiry(context: AccountContext, log: EntryLog): Promise<void> {
+export async function startPreviewExpiry(
+  context: AccountDataContext,
+  log: EntryLog
+): Promise<PreviewExpiry> {
   const { platform, storage } = context
   const { clock, crashReporter } = platform
   let expiries = (await storage.get(EXPIRIES_KEY, expiriesSchema)) ?? {}
@@ -59,4 +68,6 @@ export async function startPreviewExpiry(context: AccountContext, log: EntryLog)
     }
   })
   scheduleErasure()
+
+  return { eraseExpiredPreviews, hasExpiringPreviews: () => Object.keys(expiries).length > 0 }
 }

@@ -51,6 +51,5 @@ export function startSpeechPrefetch(
   sleepTimer.state.subscribe(schedule)
   onClose(readingRules.subscribe(schedule))
   onClose(appState.subscribe(schedule))
-  // The sync starts after the player, and first removes the posts that have expired meanwhile.
   schedule()
 }

@@ -6,7 +6,7 @@ import { skipBacklog, skipPostsBefore } from './backlog'
 import { startCacheMaintenance } from './cacheMaintenance'
 import { listDemands } from './demand'
 import { createEditTracker } from './editTracker'
-import { startExpiry } from './expiry'
+import { createExpiry } from './expiry'
 import { createFetcher } from './fetcher'
 import type { SyncContext } from './syncContext'
 import type { Sync } from './types'
@@ -20,6 +20,7 @@ export function createSync(
   const { connection, outbox, platform, readMarkers, storage } = context
   let backgroundFetchCount = 0
   const isBackgroundFetch = (): boolean => backgroundFetchCount > 0
+  const { removeExpiredPosts } = createExpiry(context)
   const edits = createEditTracker({ ...context, isBackgroundFetch })
   const fetcher = createFetcher({ ...context, edits, isBackgroundFetch })
 
@@ -55,10 +56,11 @@ export function createSync(
     state: fetcher.state,
     fetchPost: edits.fetchPost,
     runBackgroundFetch,
+    removeExpiredPosts,
     countWaitingPosts: () =>
       listDemands(context).reduce((total, { waitingCount }) => total + waitingCount, 0),
     start() {
-      startExpiry(context)
+      removeExpiredPosts()
       startCacheMaintenance(context)
       edits.start()
       fetcher.start()

@@ -2,7 +2,7 @@ import type { Post } from '@/api/generated'
 import { createDeadlineTimer } from '@/services/deadlineTimer'
 
 import type { SyncContext } from './syncContext'
-import { getPostKey } from './types'
+import { getPostKey, type Sync } from './types'
 
 function getExpiryTimeMs({ expiresAt }: Post): number {
   return expiresAt === null ? Infinity : Date.parse(expiresAt)
@@ -18,7 +18,7 @@ export function isExpired(post: Post, nowMs: number): boolean {
 }
 
 /** Removes each post from the cache when its auto-delete time passes. */
-export function startExpiry(context: SyncContext): void {
+export function createExpiry(context: SyncContext): Pick<Sync, 'removeExpiredPosts'> {
   const { platform, posts } = context
   const timer = createDeadlineTimer(context, removeExpiredPosts)
 
@@ -33,5 +33,5 @@ export function startExpiry(context: SyncContext): void {
     if (change.type === 'added') timer.setIfEarlier(getEarliestExpiryMs(change.posts))
     if (change.type === 'updated') timer.setIfEarlier(getExpiryTimeMs(change.post))
   })
-  removeExpiredPosts()
+  return { removeExpiredPosts }
 }

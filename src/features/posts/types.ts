@@ -98,6 +98,8 @@ export interface BacklogSkip {
 export interface Sync extends PostSync {
   state: ReadonlyStore<SyncState>
   start(): void
+  /** Removes the posts whose auto-delete time has passed. `start` and a timer also do this. */
+  removeExpiredPosts(): void
   /** The sum of `waitingCounts`, current even before `start` and during a fetch. */
   countWaitingPosts(): number
   /** Fetches new posts and sends the outbox. Never rejects, and resolves within 25 s. */
