@@ -22,7 +22,7 @@ for (const scene of SCENES) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 32, bottom: 16 } })
 
     await scene.show(app)
-    await app.setLocale(selectLocale([SCREENSHOT_LOCALE ?? 'en']))
+    if (!scene.isStartupFailure) await app.setLocale(selectLocale([SCREENSHOT_LOCALE ?? 'en']))
     await page.mouse.move(0, 0)
 
     for (const colorScheme of ['light', 'dark'] as const) {

@@ -1,6 +1,8 @@
 import { createServices } from '@/services/createServices'
+import { MINUTE_MS } from '@/utils/duration'
 
 import { loginCode } from '../dev/fixtures/accounts.json'
+import { createTestPlatform } from './createTestPlatform'
 import { createEnvironment, type Environment } from './startSync'
 
 export type TestApp = Awaited<ReturnType<typeof startApp>>
@@ -49,4 +51,14 @@ export async function startAppWithSources(titles = ['World Briefing', 'Tech Dail
   const account = await app.signIn()
   await app.selectSources(titles)
   return { ...app, account }
+}
+
+/** Returns an environment with a copy of the app's disk and keystore, as after a kill. */
+export async function killApp({ clock, server, platform: oldPlatform }: TestApp) {
+  oldPlatform.system.appState.setState({ isForeground: false })
+  await clock.advance(MINUTE_MS)
+  const platform = createTestPlatform({ clock, network: { ...server.network } })
+  await platform.keyValueStore.setMany(Object.fromEntries(oldPlatform.keyValueStore.records))
+  platform.secureStore = oldPlatform.secureStore
+  return { clock, server, platform }
 }

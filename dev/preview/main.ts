@@ -12,7 +12,7 @@ async function main(): Promise<void> {
   const options = previewOptionsSchema.parse(query)
   const container = document.getElementById('root')!
   if (options.appOnly || innerWidth < WORKBENCH_MIN_WIDTH) {
-    await (await import('./startApp')).startApp(container, options)
+    ;(await import('./startApp')).startApp(container, options)
   } else {
     ;(await import('./Workbench')).startWorkbench(container)
   }

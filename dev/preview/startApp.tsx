@@ -1,7 +1,9 @@
 import { createRoot } from 'react-dom/client'
+import { Appearance } from 'react-native'
 
-import { App } from '@/App'
 import { createServices, type Services } from '@/services/createServices'
+import { createStartup } from '@/startup/createStartup'
+import { Root } from '@/startup/Root'
 
 import { createPreviewPlatform, type PreviewPlatform } from './createPreviewPlatform'
 import { emulateFontScale } from './fontScale'
@@ -20,11 +22,16 @@ declare global {
   }
 }
 
-export async function startApp(container: HTMLElement, options: PreviewOptions): Promise<void> {
+export function startApp(container: HTMLElement, options: PreviewOptions): void {
   if (options.fontScale !== 1) emulateFontScale(options.fontScale)
   emulateSpaceKey()
   const platform = createPreviewPlatform(options)
-  const services = await createServices(platform)
-  createRoot(container).render(<App services={services} />)
-  window.preview = { platform, services }
+  // react-native-web lacks this method, which themes the views that the system draws.
+  Appearance.setColorScheme = () => {}
+  const startup = createStartup(() => createServices(platform), platform.crashReporter)
+  startup.state.subscribe(({ services }) => {
+    if (services) window.preview = { platform, services }
+  })
+  void startup.loadServices()
+  createRoot(container).render(<Root platform={platform} startup={startup} />)
 }

@@ -4,6 +4,8 @@ import type { AppDriver } from '../support/appDriver'
 export interface Scene {
   /** Names the screenshot files, such as `player-offline`. */
   name: string
+  /** The app has failed to start, so it has no language setting and stays in English. */
+  isStartupFailure?: boolean
   /** Starts from a blank page, in English, and resolves when the state is on screen. */
   show(app: AppDriver): Promise<void>
 }

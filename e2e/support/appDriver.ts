@@ -32,7 +32,13 @@ export class AppDriver {
   ) {}
 
   /** Opens a fresh installation, on Sign-in. */
-  async open({ fixture = 'default', speechSpeed = 1 }: AppOptions = {}) {
+  async open(options?: AppOptions) {
+    await this.loadPage(options)
+    await this.waitForStart()
+  }
+
+  /** Like `open`, for a start that is expected to fail. */
+  async loadPage({ fixture = 'default', speechSpeed = 1 }: AppOptions = {}) {
     this.login = await createLogin(SERVER_URL, fixture)
     this.telegram = getSimulatedAccount(SERVER_URL, this.login.phone)
     const query = new URLSearchParams({
@@ -43,7 +49,6 @@ export class AppDriver {
       fontScale: String(this.fontScale),
     })
     await this.page.goto(`/?${query.toString()}`)
-    await this.waitForStart()
   }
 
   /** Opens the app signed in, on Sources. */

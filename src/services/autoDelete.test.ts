@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@/utils/duration'
 
-import { startApp, startAppWithSources, type TestApp } from '../../test/startApp'
-import { createEnvironment, TECH_DAILY, WORLD_BRIEFING } from '../../test/startSync'
+import { killApp, startApp, startAppWithSources, type TestApp } from '../../test/startApp'
+import { TECH_DAILY, WORLD_BRIEFING } from '../../test/startSync'
 
 const SECRET = '4411'
 
@@ -99,13 +99,9 @@ describe('after Telegram revoked the session', () => {
     return app
   }
 
-  /** Starts a new process over a copy of the phone's stores, `downtimeMs` later. */
-  async function restartApp({ clock, platform }: TestApp, downtimeMs: number) {
-    const environment = createEnvironment()
-    const { keyValueStore, secureStore } = environment.platform
-    platform.keyValueStore.records.forEach((json, key) => keyValueStore.records.set(key, json))
-    platform.secureStore.secrets.forEach((secret, name) => secureStore.secrets.set(name, secret))
-    environment.clock.setTimeMs(clock.getTimeMs() + downtimeMs)
+  async function restartApp(previousApp: TestApp, downtimeMs: number) {
+    const environment = await killApp(previousApp)
+    environment.clock.setTimeMs(environment.clock.getTimeMs() + downtimeMs)
     const app = await startApp(environment)
     await app.services.storage.flush()
     return app

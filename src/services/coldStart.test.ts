@@ -6,19 +6,8 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/utils/duration'
 import { createCloudFakes } from '../../dev/cloudFakes/createCloudFakes'
 import { createInProcessHttp } from '../../dev/cloudFakes/createInProcessHttp'
 import { TEST_CREDENTIALS } from '../../dev/cloudFakes/testKeys'
-import { createTestPlatform } from '../../test/createTestPlatform'
-import { startApp, startAppWithSources, type TestApp } from '../../test/startApp'
+import { killApp, startApp, startAppWithSources, type TestApp } from '../../test/startApp'
 import { TECH_DAILY } from '../../test/startSync'
-
-/** Returns an environment with a copy of the app's disk and keystore, as after a kill. */
-async function killApp({ clock, server, platform: oldPlatform }: TestApp) {
-  oldPlatform.system.appState.setState({ isForeground: false })
-  await clock.advance(MINUTE_MS)
-  const platform = createTestPlatform({ clock, network: { ...server.network } })
-  await platform.keyValueStore.setMany(Object.fromEntries(oldPlatform.keyValueStore.records))
-  platform.secureStore = oldPlatform.secureStore
-  return { clock, server, platform }
-}
 
 async function createSignedInPhone() {
   return killApp(await startAppWithSources(['Tech Daily']))

@@ -16,10 +16,16 @@ type RootProps = {
 
 /** Renders nothing, under the splash screen, until the services have loaded or failed to. */
 export function Root({ platform, startup }: RootProps): ReactElement | null {
-  const { services, hasFailed } = useStore(startup.state)
+  const { services, failure } = useStore(startup.state)
   if (services) return <PhoneApp services={services} />
-  if (!hasFailed) return null
-  return <StartupFailure platform={platform} onRetry={() => void startup.loadServices()} />
+  if (!failure) return null
+  return (
+    <StartupFailure
+      platform={platform}
+      canResetSignIn={failure === 'unreadableSessionKey'}
+      onRetry={() => void startup.loadServices()}
+    />
+  )
 }
 
 function PhoneApp({ services }: { services: Services }): ReactElement {

@@ -1,12 +1,14 @@
 import { createStore } from 'zustand/vanilla'
 
+import { UnreadableSessionKeyError } from '@/features/auth/sessionKey'
 import type { CrashReporter } from '@/platform/crashReporter'
 import type { Services } from '@/services/createServices'
 import type { ReadonlyStore } from '@/utils/store'
 
 interface StartupState {
   services: Services | null
-  hasFailed: boolean
+  /** Why the latest attempt failed. */
+  failure: 'unreadableSessionKey' | 'other' | null
 }
 
 /** Shares one set of services between the screens and the headless task of a process. */
@@ -20,18 +22,19 @@ export function createStartup(
   createServices: () => Promise<Services>,
   crashReporter: CrashReporter
 ): Startup {
-  const state = createStore<StartupState>(() => ({ services: null, hasFailed: false }))
+  const state = createStore<StartupState>(() => ({ services: null, failure: null }))
   let attempt: Promise<Services | null> | null = null
 
   function handleSuccess(services: Services): Services {
-    state.setState({ services, hasFailed: false })
+    state.setState({ services, failure: null })
     return services
   }
 
   function handleFailure(error: unknown): null {
     attempt = null
     crashReporter.reportError(error)
-    state.setState({ hasFailed: true })
+    const isKeyError = error instanceof UnreadableSessionKeyError
+    state.setState({ failure: isKeyError ? 'unreadableSessionKey' : 'other' })
     return null
   }
 

@@ -2,6 +2,7 @@ import { HOUR_MS, SECOND_MS } from '@/utils/duration'
 
 import { LOGIN_CODE } from '../../../dev/fixtureServer/fixtures'
 import { createEnvironment, startAuth, startSync } from '../../../test/startSync'
+import { UnreadableSessionKeyError } from './sessionKey'
 
 const PHONE = '+12025550100'
 const PASSWORD_PHONE = '+12025550101'
@@ -127,7 +128,7 @@ describe('storage', () => {
   it('keeps the session when the keystore is unreadable for one start', async () => {
     const app = await startSignedIn()
     jest.spyOn(app.platform.secureStore, 'get').mockRejectedValueOnce(new Error('Locked'))
-    await expect(restart(app)).rejects.toThrow('Locked')
+    await expect(restart(app)).rejects.toThrow(UnreadableSessionKeyError)
 
     const { auth } = await restart(app)
 

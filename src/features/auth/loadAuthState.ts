@@ -1,17 +1,15 @@
 import { gcm } from '@noble/ciphers/aes.js'
-import { bytesToUtf8, managedNonce, randomBytes, utf8ToBytes } from '@noble/ciphers/utils.js'
+import { bytesToUtf8, managedNonce, utf8ToBytes } from '@noble/ciphers/utils.js'
 import { fromByteArray, toByteArray } from 'base64-js'
 import { z } from 'zod'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-import type { SecureStore } from '@/platform/secureStore'
 import type { AppContext } from '@/services/context'
 
+import { loadSessionKey } from './sessionKey'
 import { authStateSchema, SIGNED_OUT_STATE, type AuthState } from './types'
 
 const STORAGE_KEY = 'session'
-const ENCRYPTION_KEY_NAME = 'sessionKey'
-const ENCRYPTION_KEY_BYTES = 32
 
 const recordSchema = z.object({ encryptedBlob: z.string() })
 
@@ -21,7 +19,7 @@ export async function loadAuthState({
   storage,
 }: Pick<AppContext, 'platform' | 'storage'>): Promise<StoreApi<AuthState>> {
   const [key, record] = await Promise.all([
-    loadEncryptionKey(platform.secureStore),
+    loadSessionKey(platform.secureStore),
     storage.get(STORAGE_KEY, recordSchema),
   ])
   const cipher = managedNonce(gcm)(key)
@@ -42,13 +40,4 @@ export async function loadAuthState({
     storage.set(STORAGE_KEY, { encryptedBlob })
   })
   return store
-}
-
-/** Rejects if the keystore is unreadable: replacing the key then would destroy the session. */
-async function loadEncryptionKey(secureStore: SecureStore): Promise<Uint8Array> {
-  const storedKey = await secureStore.get(ENCRYPTION_KEY_NAME)
-  if (storedKey !== null) return toByteArray(storedKey)
-  const key = randomBytes(ENCRYPTION_KEY_BYTES)
-  await secureStore.set(ENCRYPTION_KEY_NAME, fromByteArray(key))
-  return key
 }
