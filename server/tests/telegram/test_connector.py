@@ -19,6 +19,7 @@ from earshot.telegram.connector import TelegramConnector
 from tests.support.waiting import TIMEOUT_SECONDS
 
 LEASE_DURATION_SECONDS = 2
+CLOSE_TIMEOUT_SECONDS = 1
 # More event loop iterations than a request takes to reach the socket.
 PIPELINE_DEPTH = 8
 
@@ -36,7 +37,10 @@ def discard_received_bytes(peer):
             pass
 
 
-async def test_process_that_resumes_after_its_lease_sends_nothing(start_server):
+@pytest.mark.parametrize("request_count", [0, PIPELINE_DEPTH], ids=["idle", "sending"])
+async def test_process_that_resumes_after_its_lease_closes_without_sending(
+    start_server, request_count
+):
     loop = asyncio.get_running_loop()
     server = await start_server(lease_duration_seconds=LEASE_DURATION_SECONDS)
     clients = []
@@ -56,7 +60,7 @@ async def test_process_that_resumes_after_its_lease_sends_nothing(start_server):
         peer, _ = await loop.sock_accept(listener)
     with peer:
         await loop.sock_recv(peer, 4096)
-        for ping_id in range(PIPELINE_DEPTH):
+        for ping_id in range(request_count):
             clients[0]._sender.send(functions.PingRequest(ping_id))
             await asyncio.sleep(0)
 
@@ -65,7 +69,7 @@ async def test_process_that_resumes_after_its_lease_sends_nothing(start_server):
 
         with pytest.raises(ApiError, match="serverUnavailable"):
             await connecting
-        assert await loop.sock_recv(peer, 4096) == b""
+        assert await asyncio.wait_for(loop.sock_recv(peer, 4096), CLOSE_TIMEOUT_SECONDS) == b""
 
 
 async def test_transport_cannot_reconnect_after_the_lease_is_released(server, simulator):
