@@ -51,7 +51,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     """Return the routes and middleware, which need no settings."""
     app = FastAPI(
         title="Earshot",
-        version=__version__,
+        # The protocol's version, as in /v1. A release that keeps the protocol keeps the document.
+        version="1",
         lifespan=lifespan,
         generate_unique_id_function=lambda route: to_camel(route.name),
         # The document lives in the repository; see earshot.openapi.
