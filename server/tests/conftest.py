@@ -38,19 +38,14 @@ def build_settings(database_url, tmp_path_factory):
 
 
 @pytest.fixture(scope="session")
-def shared_simulator():
+def simulator():
     return Simulator()
 
 
 @pytest.fixture(scope="session")
-async def shared_server(build_settings, shared_simulator):
-    async with run_server(build_settings(), shared_simulator) as server:
+async def shared_server(build_settings, simulator):
+    async with run_server(build_settings(), simulator) as server:
         yield server
-
-
-@pytest.fixture
-def simulator(shared_simulator):
-    return shared_simulator
 
 
 @pytest.fixture

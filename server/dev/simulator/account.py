@@ -1,6 +1,5 @@
 """A Telegram account: its chats, its sessions and the faults that a test gives it."""
 
-import time
 from collections import deque
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
@@ -40,9 +39,7 @@ class Account:
     sponsored_views: list[bytes] = field(default_factory=list)
     sponsored_clicks: list[bytes] = field(default_factory=list)
     duplicated_key_count: int = 0
-    request_log: deque[tuple[float, TLRequest]] = field(
-        default_factory=lambda: deque(maxlen=_REQUEST_LOG_SIZE)
-    )
+    request_log: deque[TLRequest] = field(default_factory=lambda: deque(maxlen=_REQUEST_LOG_SIZE))
     injected_errors: dict[type, list[str]] = field(default_factory=dict)
     held_responses: dict[type, list[Callable[[], None]]] = field(default_factory=dict)
 
@@ -114,12 +111,12 @@ class Account:
 
     def record_request(self, request: TLRequest) -> None:
         """Log `request`, and raise the error that was injected for it, if any."""
-        self.request_log.append((time.monotonic(), request))
+        self.request_log.append(request)
         if error_names := self.injected_errors.get(type(request)):
             raise SimulatedRpcError(error_names.pop(0))
 
     def get_requests(self, request_type: type = TLRequest) -> list[Any]:
-        return [request for _, request in self.request_log if isinstance(request, request_type)]
+        return [request for request in self.request_log if isinstance(request, request_type)]
 
     def build_user(self) -> types.User:
         return types.User(

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
 CONNECT_TIMEOUT_SECONDS = 5
-SILENCE_TIMEOUT_SECONDS = 10
+KEEPALIVE_IDLE_SECONDS = 10
 POOL_SIZE = 10
 # The exceptions that mean an outage or an exhausted pool, as opposed to a wrong statement.
 DATABASE_ERRORS = (
@@ -44,9 +44,9 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         pool_timeout=CONNECT_TIMEOUT_SECONDS,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            # Without these, a statement waits for many minutes on a host that has vanished.
-            "keepalives_idle": SILENCE_TIMEOUT_SECONDS,
+            # Without these, a statement waits for many minutes on an unreachable host.
+            "keepalives_idle": KEEPALIVE_IDLE_SECONDS,
             "keepalives_interval": 1,
-            "tcp_user_timeout": 2 * SILENCE_TIMEOUT_SECONDS * 1000,
+            "tcp_user_timeout": 2 * KEEPALIVE_IDLE_SECONDS * 1000,
         },
     )

@@ -3,17 +3,16 @@
 import asyncio
 from contextlib import asynccontextmanager, nullcontext
 
-import httpx2
 import uvicorn
 import websockets
 
+from dev.app import create_local_simulator_app
+from dev.processes import create_http_client
 from dev.simulator import LOGIN_CODE
-from earshot.app import create_app
 from earshot.auth.tokens import SessionClaims
-from earshot.server_options import get_uvicorn_options
-from earshot.telegram.client import build_client
+from earshot.operations.http_server import get_uvicorn_options
 from tests.support.sockets import PhoneSocket
-from tests.support.waiting import TIMEOUT_SECONDS, wait_until
+from tests.support.waiting import wait_until
 
 
 class ServerClient:
@@ -21,9 +20,7 @@ class ServerClient:
 
     def __init__(self, port):
         self.port = port
-        self.http = httpx2.AsyncClient(
-            base_url=f"http://127.0.0.1:{port}", timeout=TIMEOUT_SECONDS, trust_env=False
-        )
+        self.http = create_http_client(port)
         self._sockets = []
 
     async def post_step(self, step, headers=None, **body):
@@ -46,9 +43,9 @@ class ServerClient:
             reply = await self.post_step("password", signInToken=token, password=account.password)
         return reply["sessionToken"]
 
-    async def open_socket(self, **options):
+    async def open_socket(self):
         url = f"ws://127.0.0.1:{self.port}/v1/stream"
-        websocket = await websockets.connect(url, max_size=None, proxy=None, **options)
+        websocket = await websockets.connect(url, max_size=None, proxy=None)
         self._sockets.append(websocket)
         return PhoneSocket(websocket)
 
@@ -56,9 +53,9 @@ class ServerClient:
         """Return the reply to `auth` on a new socket."""
         return await (await self.open_socket()).authenticate(token)
 
-    async def connect(self, account, token=None, platform="android", **options):
+    async def connect(self, account, token=None, platform="android"):
         """Return an authenticated socket of the account's newest device, or of a new one."""
-        socket = await self.open_socket(**options)
+        socket = await self.open_socket()
         socket.token = token or await self.sign_in(account)
         socket.telegram_session = account.sessions[-1]
         reply = await socket.authenticate(socket.token, platform)
@@ -78,7 +75,6 @@ class RunningServer(ServerClient):
     def __init__(self, port, app, server_state):
         super().__init__(port)
         self._server_state = server_state
-        self.app = app
         self.services = app.state.services
         self.settings = self.services.settings
 
@@ -101,13 +97,9 @@ class _UvicornServer(uvicorn.Server):
 
 @asynccontextmanager
 async def run_server(settings, simulator):
-    app = create_app(
-        settings, lambda *arguments: simulator.attach(build_client(*arguments, settings))
-    )
+    app = create_local_simulator_app(settings, simulator)
     options = get_uvicorn_options(settings)
-    server = _UvicornServer(
-        uvicorn.Config(app, host="127.0.0.1", port=0, log_config=None, access_log=False, **options)
-    )
+    server = _UvicornServer(uvicorn.Config(app, host="127.0.0.1", port=0, **options))
     serving = asyncio.create_task(server.serve())
     await wait_until(lambda: server.started)
     client = RunningServer(server.servers[0].sockets[0].getsockname()[1], app, server.server_state)

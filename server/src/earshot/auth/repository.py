@@ -47,7 +47,7 @@ class DeviceRepository:
             )
 
     async def renew(self, device_id: UUID, lifetime: timedelta) -> bool:
-        """Extend a signed-in device's life. Return False if there is no such device."""
+        """Extend a signed-in device's lifetime. Return False if there is no such device."""
         async with self._engine.begin() as connection:
             result = await connection.execute(
                 update(Device)

@@ -1,1 +1,1 @@
-"""Rate limits."""
+"""Limits on rates, sizes and concurrency."""

@@ -15,6 +15,6 @@ database_url = context.config.attributes.get("database_url") or DatabaseSettings
 with create_engine(database_url, poolclass=NullPool).connect() as connection:
     context.configure(connection=connection, target_metadata=Base.metadata)
     with context.begin_transaction():
-        # Hosts that migrate at the same time take turns.
+        # Serializes migrations that several hosts start at the same time.
         connection.execute(select(func.pg_advisory_xact_lock(func.hashtext("migrations"))))
         context.run_migrations()

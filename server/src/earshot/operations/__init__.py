@@ -1,1 +1,1 @@
-"""Logs, audit events, metrics and health checks."""
+"""What a process needs to run: its settings, HTTP server, logs, metrics and health checks."""

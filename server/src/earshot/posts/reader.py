@@ -77,8 +77,10 @@ class PostReader:
             end = Position(run[-1].id, next(album_ids, end.album_id))
             run_count += 1
         has_more = run_count < len(runs) or not is_at_end
-        has_unread_messages = bool(batch.messages) and end.cursor < batch.messages[-1].id
-        return HistoryPage(posts, end, has_more, has_unread_messages and not has_more)
+        has_withheld_messages = bool(batch.messages) and end.cursor < batch.messages[-1].id
+        return HistoryPage(
+            posts, end, has_more, has_incomplete_album=has_withheld_messages and not has_more
+        )
 
     async def _fetch_runs(
         self, source: SourceRef, cursor: int, top_message_id: int

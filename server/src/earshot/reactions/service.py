@@ -15,7 +15,7 @@ from earshot.sources.schemas import SourceRef
 from earshot.telegram.errors import TelegramError
 from earshot.telegram.peers import to_input_peer
 
-FREE_SLOT_COUNT = 1
+DEFAULT_SLOT_COUNT = 1
 PREMIUM_SLOT_COUNT = 3
 FORBIDDEN_CACHE_SECONDS = 600
 FLOOD_WAIT_SCOPE = "reactions.flood_wait"
@@ -46,7 +46,7 @@ class ReactionService:
     ) -> None:
         self._telegram = session.telegram
         self._user_id = session.account.user_id
-        self._slot_count = PREMIUM_SLOT_COUNT if session.is_premium else FREE_SLOT_COUNT
+        self._slot_count = PREMIUM_SLOT_COUNT if session.is_premium else DEFAULT_SLOT_COUNT
         self._rate_limiter = rate_limiter
         self._interval_seconds = interval_seconds
         self._forbidden_until: dict[int, float] = {}

@@ -1,4 +1,4 @@
-"""Checks many sources for news in one request."""
+"""Fetches the statuses of many sources in one request."""
 
 from collections.abc import Sequence
 from typing import Any

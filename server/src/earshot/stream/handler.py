@@ -1,4 +1,4 @@
-"""The life of one socket: unauthenticated, then serving one device's session."""
+"""The lifecycle of one socket: unauthenticated, then serving one device's session."""
 
 import asyncio
 from collections.abc import Awaitable, Callable, Iterator
