@@ -34,7 +34,7 @@ def dump_database(database_url):
     )
 
 
-async def listen(client, account):
+async def run_requests(client, account):
     """Sign in, hear posts and provoke refusals. Return the authenticated socket."""
     chat = account.add_chat(CHAT_TITLE, avatar=b"jpeg")
     message = chat.publish(POST_TEXT, SENDER)
@@ -78,7 +78,7 @@ async def listening_run(shared_server, tmp_path_factory):
             aclosing(ServerClient(port)) as client,
         ):
             await child.wait_until_ready(port)
-            socket = await listen(client, account)
+            socket = await run_requests(client, account)
             database = dump_database(database_url)
             await child.stop()
     claims = shared_server.decode_token(socket.token)

@@ -6,10 +6,8 @@ import pytest
 from telethon import TelegramClient, functions
 
 from tests.support.database import execute_sql
-from tests.support.sockets import build_refusal
+from tests.support.sockets import ACK, build_refusal
 from tests.support.waiting import wait_until
-
-ACK = {"type": "ack"}
 
 
 async def sign_out(server, token):

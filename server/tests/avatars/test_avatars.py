@@ -66,7 +66,9 @@ async def test_avatar_is_served_when_the_cache_cannot_be_written(
 async def test_key_error_from_the_media_data_centre_signs_nobody_out(socket, account, chat):
     account.inject_error(functions.upload.GetFileRequest, "AUTH_KEY_UNREGISTERED")
 
-    first, second = [await get_avatar(socket, socket.get_ref(chat), chat.photo_id) for _ in "ab"]
+    first, second = [
+        await get_avatar(socket, socket.get_ref(chat), chat.photo_id) for _ in range(2)
+    ]
 
     assert [first, second] == [build_refusal("telegramUnavailable"), RESULT]
 

@@ -7,10 +7,7 @@ from telethon.sessions import StringSession
 
 from dev.simulator import LOGIN_CODE, Simulator, attach_simulator
 from dev.simulator.tcp import create_tcp_transport, serve_simulator
-
-WORLD_BRIEFING = -1000000001001
-LE_MATIN = -1000000001006
-BOOK_CIRCLE = -4013
+from tests.support.chats import BOOK_CIRCLE, LE_MATIN, WORLD_BRIEFING
 
 
 @pytest.fixture

@@ -6,6 +6,7 @@ from telethon import functions
 from earshot.feedback.delivery import deliver_mail
 from earshot.feedback.endpoints import HOURLY_FEEDBACK_PER_ACCOUNT
 from earshot.feedback.repository import claim_due_mails
+from earshot.feedback.schemas import MAX_MESSAGE_LENGTH
 from tests.support.database import execute_sql
 
 
@@ -73,17 +74,20 @@ async def test_a_null_character_does_not_lose_the_message(mail_server, send_feed
     assert mailbox.messages[0].get_content().startswith("one\ufffdtwo")
 
 
-async def test_invalid_fields_are_refused(send_feedback):
-    invalid_fields = [
+@pytest.mark.parametrize(
+    "fields",
+    [
         {"replyTo": "linh@example.org\r\nBcc: other@example.org"},
         {"replyTo": "not an address"},
         {"replyTo": ""},
         {"message": " \n "},
-        {"message": "a" * 5001},
-    ]
+        {"message": "a" * (MAX_MESSAGE_LENGTH + 1)},
+    ],
+)
+async def test_invalid_field_is_refused(server, account, fields):
+    response = await post_feedback(server, await server.sign_in(account), **fields)
 
-    for fields in invalid_fields:
-        assert (await send_feedback(**fields)).json() == {"error": "invalidRequest"}, fields
+    assert response.json() == {"error": "invalidRequest"}
 
 
 async def test_mail_survives_an_smtp_outage(mail_server, send_feedback, mailbox):

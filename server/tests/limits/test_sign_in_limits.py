@@ -4,12 +4,13 @@ import pytest
 
 from earshot.limits.addresses import get_address_subject
 from tests.support.database import execute_sql
+from tests.support.sockets import ACK
 
 HOURLY_REFUSAL = {"error": "rateLimited", "retryAfter": pytest.approx(3600, abs=60)}
 
 
 @pytest.fixture
-def start_worker(start_server):
+def start_isolated_server(start_server):
     """Counters are hashed under the token key, so a key of its own isolates a test."""
     token_keys = [secrets.token_hex()]
     return lambda **overrides: start_server(token_keys=token_keys, **overrides)
@@ -26,30 +27,30 @@ def request_code(simulator):
     return request
 
 
-async def test_limit_by_address_is_shared_between_workers(start_worker, request_code):
-    first, second = [await start_worker(hourly_codes_per_address=1) for _ in range(2)]
+async def test_limit_by_address_is_shared_between_workers(start_isolated_server, request_code):
+    first, second = [await start_isolated_server(hourly_codes_per_address=1) for _ in range(2)]
 
     assert await request_code(first) == "awaitingCode"
     assert await request_code(second) == HOURLY_REFUSAL
 
 
-async def test_limit_by_number_ignores_its_formatting(start_worker, request_code, account):
-    server = await start_worker(hourly_codes_per_phone=1)
+async def test_limit_by_number_ignores_its_formatting(start_isolated_server, request_code, account):
+    server = await start_isolated_server(hourly_codes_per_phone=1)
     await request_code(server, account.phone)
 
     assert await request_code(server, " ".join(account.phone)) == HOURLY_REFUSAL
     assert await request_code(server) == "awaitingCode"
 
 
-async def test_resending_counts_towards_the_limit_by_number(start_worker, account):
-    server = await start_worker(hourly_codes_per_phone=1)
+async def test_resending_counts_towards_the_limit_by_number(start_isolated_server, account):
+    server = await start_isolated_server(hourly_codes_per_phone=1)
     token = await server.request_code(account)
 
     assert await server.post_step("resend", signInToken=token) == HOURLY_REFUSAL
 
 
-async def test_limit_ends_with_its_window(start_worker, request_code, database_url):
-    server = await start_worker(hourly_codes_per_address=1)
+async def test_limit_ends_with_its_window(start_isolated_server, request_code, database_url):
+    server = await start_isolated_server(hourly_codes_per_address=1)
     await request_code(server)
 
     execute_sql(database_url, "UPDATE rate_counters SET expires_at = now()")
@@ -58,15 +59,17 @@ async def test_limit_ends_with_its_window(start_worker, request_code, database_u
     assert await request_code(server) == HOURLY_REFUSAL
 
 
-async def test_forwarded_address_is_ignored_by_default(start_worker, request_code):
-    server = await start_worker(hourly_codes_per_address=1)
+async def test_forwarded_address_is_ignored_by_default(start_isolated_server, request_code):
+    server = await start_isolated_server(hourly_codes_per_address=1)
     await request_code(server, address="192.0.2.1")
 
     assert await request_code(server, address="192.0.2.2") == HOURLY_REFUSAL
 
 
-async def test_forwarded_address_from_a_trusted_proxy_is_counted(start_worker, request_code):
-    server = await start_worker(hourly_codes_per_address=1, trusted_proxies=["127.0.0.1"])
+async def test_forwarded_address_from_a_trusted_proxy_is_counted(
+    start_isolated_server, request_code
+):
+    server = await start_isolated_server(hourly_codes_per_address=1, trusted_proxies=["127.0.0.1"])
     await request_code(server, address="192.0.2.1")
 
     assert await request_code(server, address="192.0.2.2") == "awaitingCode"
@@ -86,8 +89,8 @@ def test_ipv6_addresses_are_counted_by_network(first, second, is_same_subject):
     assert (get_address_subject(first) == get_address_subject(second)) is is_same_subject
 
 
-async def test_code_guesses_are_limited(start_worker, account):
-    server = await start_worker(sign_in_attempts_per_minute=2)
+async def test_code_guesses_are_limited(start_isolated_server, account):
+    server = await start_isolated_server(sign_in_attempts_per_minute=2)
     token = await server.request_code(account)
 
     replies = [await server.post_step("code", signInToken=token, code="00000") for _ in range(3)]
@@ -96,26 +99,26 @@ async def test_code_guesses_are_limited(start_worker, account):
 
 
 async def test_only_unfinished_sign_ins_count_as_pending(
-    start_worker, request_code, account, database_url
+    start_isolated_server, request_code, account, database_url
 ):
     execute_sql(database_url, "DELETE FROM devices WHERE NOT is_signed_in")
-    server = await start_worker(max_pending_sign_ins=1)
+    server = await start_isolated_server(max_pending_sign_ins=1)
     await server.sign_in(account)
 
     assert await request_code(server) == "awaitingCode"
     assert await request_code(server) == {"error": "rateLimited", "retryAfter": 60}
 
 
-async def test_allowlist_admits_only_its_numbers(start_worker, request_code, account):
-    server = await start_worker(allowed_phones=[" ".join(account.phone)])
+async def test_allowlist_admits_only_its_numbers(start_isolated_server, request_code, account):
+    server = await start_isolated_server(allowed_phones=[" ".join(account.phone)])
 
     assert await request_code(server, account.phone) == "awaitingCode"
     assert await request_code(server) == {"error": "phoneNotAllowed"}
 
 
-async def test_connections_of_a_device_are_limited(start_worker, account):
-    server = await start_worker(connections_per_minute=1)
+async def test_connections_of_a_device_are_limited(start_isolated_server, account):
+    server = await start_isolated_server(connections_per_minute=1)
     socket = await server.connect(account)
 
     assert (await server.authenticate(socket.token))["error"] == "rateLimited"
-    assert await socket.request("ping") == {"type": "ack"}
+    assert await socket.request("ping") == ACK

@@ -1,3 +1,4 @@
+import pytest
 from prometheus_client import REGISTRY, generate_latest
 
 from tests.support.waiting import wait_until
@@ -11,14 +12,22 @@ async def test_open_sockets_are_counted(server):
     assert REGISTRY.get_sample_value("earshot_open_sockets") == 1
 
 
-async def test_metrics_describe_a_run_without_its_content(server, socket, account, channel):
+@pytest.fixture
+async def metrics_text(server, socket, account, channel):
+    """The metrics after a sign-in, a fetch and a request with a phone number in its path."""
     channel.publish("A private remark")
     await socket.fetch_posts(channel)
     await server.http.get(f"/v1/{account.phone}")
+    return generate_latest().decode()
 
-    metrics = generate_latest().decode()
 
-    for label in ['route="submit_code"', 'type="post.batch"', 'request="GetHistoryRequest"']:
-        assert label in metrics
+@pytest.mark.parametrize(
+    "label", ['route="submit_code"', 'type="post.batch"', 'request="GetHistoryRequest"']
+)
+def test_requests_and_frames_are_labelled(metrics_text, label):
+    assert label in metrics_text
+
+
+def test_metrics_hold_no_content(metrics_text, account, channel):
     for content in [account.phone, channel.title, "private remark"]:
-        assert content not in metrics
+        assert content not in metrics_text

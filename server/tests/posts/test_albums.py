@@ -17,7 +17,7 @@ def publish_member(chat, caption="", album_id=1, date=SENT_AT, **fields):
     return chat.publish(caption, date=date, media=build_photo(), grouped_id=album_id, **fields)
 
 
-def summarize(posts):
+def summarize_posts(posts):
     return [(post["messageId"], post["lastMessageId"], post["text"]) for post in posts]
 
 
@@ -25,7 +25,7 @@ async def test_album_is_one_post_with_its_caption_once(socket, channel):
     for caption in ("", "Harbour at dawn", "", "Harbour at dawn"):
         publish_member(channel, caption)
 
-    assert summarize(await socket.fetch_posts(channel)) == [(1, 4, "Harbour at dawn")]
+    assert summarize_posts(await socket.fetch_posts(channel)) == [(1, 4, "Harbour at dawn")]
 
 
 async def test_several_captions_are_joined_and_keep_their_entities(socket, channel):
@@ -43,14 +43,14 @@ async def test_reaction_target_is_the_first_member_that_still_exists(socket, cha
         publish_member(channel, caption)
     channel.delete(1)
 
-    assert summarize(await socket.fetch_posts(channel)) == [(2, 3, "Caption")]
+    assert summarize_posts(await socket.fetch_posts(channel)) == [(2, 3, "Caption")]
 
 
 async def test_interleaved_albums_stay_apart(socket, channel):
     for caption, album_id in [("A", 1), ("B", 2), ("", 1), ("", 2)]:
         publish_member(channel, caption, album_id)
 
-    assert summarize(await socket.fetch_posts(channel)) == [(1, 3, "A"), (2, 4, "B")]
+    assert summarize_posts(await socket.fetch_posts(channel)) == [(1, 3, "A"), (2, 4, "B")]
 
 
 async def test_album_that_spans_two_pages_is_one_post(socket, channel):
@@ -59,7 +59,7 @@ async def test_album_that_spans_two_pages_is_one_post(socket, channel):
     for caption in ("", "", "", "Caption"):
         publish_member(channel, caption)
 
-    assert summarize(await socket.fetch_posts(channel))[98:] == [(99, 102, "Caption")]
+    assert summarize_posts(await socket.fetch_posts(channel))[98:] == [(99, 102, "Caption")]
 
 
 async def test_album_that_is_longer_than_a_short_page_is_one_post(socket, account, channel):
@@ -67,7 +67,7 @@ async def test_album_that_is_longer_than_a_short_page_is_one_post(socket, accoun
     for caption in ("", "", "", "", "Caption"):
         publish_member(channel, caption)
 
-    assert summarize(await socket.fetch_posts(channel)) == [(1, 5, "Caption")]
+    assert summarize_posts(await socket.fetch_posts(channel)) == [(1, 5, "Caption")]
 
 
 async def test_limit_does_not_divide_an_album(socket, channel):
@@ -87,7 +87,7 @@ async def test_members_that_arrive_apart_are_pushed_as_one_post(socket, account,
 
     publish_member(channel, "Caption", date=None)
 
-    assert summarize((await socket.receive("post.new"))["posts"]) == [(1, 2, "Caption")]
+    assert summarize_posts((await socket.receive("post.new"))["posts"]) == [(1, 2, "Caption")]
 
 
 async def test_member_without_a_caption_is_dropped_after_its_album_was_sent(socket, channel):

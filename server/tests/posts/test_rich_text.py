@@ -16,14 +16,14 @@ def build_row(*texts):
     return types.PageTableRow([types.PageTableCell(text=TextPlain(text)) for text in texts])
 
 
-async def flatten(socket, chat, *blocks):
+async def fetch_rich_post(socket, chat, *blocks):
     chat.publish("", rich_message=build_rich_message(*blocks))
     [post] = await socket.fetch_posts(chat)
     return post
 
 
 async def test_each_block_is_a_line(socket, channel):
-    post = await flatten(
+    post = await fetch_rich_post(
         socket,
         channel,
         types.PageBlockHeading1(TextPlain("Budget")),
@@ -50,13 +50,13 @@ async def test_each_block_is_a_line(socket, channel):
 async def test_table_row_is_a_line_of_cells(socket, channel):
     rows = [build_row("City", "High"), build_row("Hanoi", "31")]
 
-    post = await flatten(socket, channel, types.PageBlockTable(TextPlain("Weather"), rows))
+    post = await fetch_rich_post(socket, channel, types.PageBlockTable(TextPlain("Weather"), rows))
 
     assert post["text"] == "Weather\nCity, High\nHanoi, 31"
 
 
 async def test_inline_nodes_and_code_blocks_become_entities(socket, channel):
-    post = await flatten(
+    post = await fetch_rich_post(
         socket,
         channel,
         types.PageBlockHeading1(TextPlain("🚀 Release")),
@@ -78,7 +78,9 @@ async def test_inline_nodes_and_code_blocks_become_entities(socket, channel):
 async def test_long_rich_post_is_not_truncated(socket, channel):
     paragraphs = [f"Paragraph {index} of a long article about the harbour." for index in range(150)]
 
-    post = await flatten(socket, channel, *(build_paragraph(TextPlain(p)) for p in paragraphs))
+    post = await fetch_rich_post(
+        socket, channel, *(build_paragraph(TextPlain(p)) for p in paragraphs)
+    )
 
     assert post["text"] == "\n".join(paragraphs)
 

@@ -1,8 +1,7 @@
 from dev.ports import find_free_port
 from dev.simulator import Simulator
+from tests.support.chats import WORLD_BRIEFING
 from tests.support.database import execute_sql
-
-WORLD_BRIEFING = -1000000001001
 
 
 async def publish_post(server, phone):

@@ -21,7 +21,7 @@ def start_job_worker(start_command, mailbox):
 
 
 async def test_a_worker_killed_during_a_task_loses_no_mail(start_job_worker, own_engine, mailbox):
-    # With no retry in sight, only the broker's redelivery can pass this test.
+    # With a retry delay of an hour, only the broker's redelivery can pass this test.
     settings = {"job_visibility_timeout_seconds": 2, "mail_retry_seconds": 3600}
     await add_mail(own_engine, "Subject", "Body")
     mailbox.is_stalled = True
@@ -62,10 +62,15 @@ async def test_the_worker_resumes_after_a_database_outage(
     assert len(mailbox.messages) == 1
 
 
-async def test_the_worker_purges_at_start_and_stops_on_sigterm(start_job_worker, own_database_url):
+async def test_the_worker_purges_at_start(start_job_worker, own_database_url):
     execute_sql(own_database_url, "INSERT INTO devices VALUES (gen_random_uuid(), true, now())")
 
-    worker = await start_job_worker()
+    await start_job_worker()
 
     assert execute_sql(own_database_url, "SELECT * FROM devices") == []
+
+
+async def test_the_worker_stops_on_sigterm(start_job_worker):
+    worker = await start_job_worker()
+
     assert await worker.stop() == 0

@@ -9,7 +9,7 @@ from telethon import functions
 from dev.simulator import LOGIN_CODE
 from tests.support.database import execute_sql
 from tests.support.outages import interrupt_database
-from tests.support.sockets import get_texts
+from tests.support.sockets import ACK, get_texts
 from tests.support.waiting import wait_until
 
 # With this lease, a test passes only if the holder releases it.
@@ -65,7 +65,7 @@ async def test_sign_out_closes_the_socket_on_another_worker(start_workers, accou
 
     reply = await (await second.open_socket()).request("signout", token=socket.token)
 
-    assert (reply, await socket.receive_close_reason()) == ({"type": "ack"}, "sessionRevoked")
+    assert (reply, await socket.receive_close_reason()) == (ACK, "sessionRevoked")
     assert (account.sessions, account.duplicated_key_count) == ([], 0)
 
 

@@ -7,7 +7,7 @@ from tests.support.sockets import build_refusal
 SEND_REACTION = functions.messages.SendReactionRequest
 
 
-async def react(socket, chat, message):
+async def send_reaction(socket, chat, message):
     reply = await socket.request("reaction.send", source=socket.get_ref(chat), messageId=message.id)
     return reply.get("outcome", reply)
 
@@ -15,14 +15,14 @@ async def react(socket, chat, message):
 async def test_thumbs_up_lands_on_the_post(socket, any_chat):
     message = any_chat.publish("News")
 
-    assert await react(socket, any_chat, message) == "sent"
+    assert await send_reaction(socket, any_chat, message) == "sent"
     assert message.own_reactions == ["👍"]
 
 
 async def test_repeated_request_sends_one_reaction(socket, account, channel):
     message = channel.publish("News")
 
-    outcomes = [await react(socket, channel, message) for _ in range(2)]
+    outcomes = [await send_reaction(socket, channel, message) for _ in range(2)]
 
     assert outcomes == ["sent", "alreadyPresent"]
     assert len(account.get_requests(SEND_REACTION)) == 1
@@ -45,7 +45,7 @@ async def test_users_own_reactions_are_never_erased(
     message = channel.publish("News")
     message.own_reactions = list(own_reactions)
 
-    assert await react(await server.connect(account), channel, message) == outcome
+    assert await send_reaction(await server.connect(account), channel, message) == outcome
     assert message.own_reactions == expected
 
 
@@ -53,7 +53,7 @@ async def test_request_for_a_later_album_member_keeps_the_albums_reaction(socket
     first, _, last = [any_chat.publish("Caption", grouped_id=7) for _ in range(3)]
     first.own_reactions = ["❤"]
 
-    assert await react(socket, any_chat, last) == "noFreeSlot"
+    assert await send_reaction(socket, any_chat, last) == "noFreeSlot"
     assert first.own_reactions == ["❤"]
 
 
@@ -83,7 +83,7 @@ def test_own_reactions_are_in_chosen_order_without_paid_or_other_peoples():
 async def test_chat_that_forbids_reactions_is_asked_only_once(socket, account, channel):
     channel.allows_reactions = False
 
-    outcomes = [await react(socket, channel, channel.publish("News")) for _ in range(2)]
+    outcomes = [await send_reaction(socket, channel, channel.publish("News")) for _ in range(2)]
 
     assert outcomes == ["forbidden", "forbidden"]
     assert len(account.get_requests(SEND_REACTION)) == 1
@@ -92,7 +92,7 @@ async def test_chat_that_forbids_reactions_is_asked_only_once(socket, account, c
 async def test_post_with_too_many_reactions_does_not_block_its_chat(socket, account, channel):
     account.inject_error(SEND_REACTION, "REACTIONS_TOO_MANY")
 
-    outcomes = [await react(socket, channel, channel.publish("News")) for _ in range(2)]
+    outcomes = [await send_reaction(socket, channel, channel.publish("News")) for _ in range(2)]
 
     assert outcomes == ["forbidden", "sent"]
 
@@ -101,7 +101,7 @@ async def test_deleted_post_gets_no_reaction(socket, any_chat):
     message = any_chat.publish("Retracted")
     any_chat.delete(message.id)
 
-    assert await react(socket, any_chat, message) == "postDeleted"
+    assert await send_reaction(socket, any_chat, message) == "postDeleted"
 
 
 @pytest.mark.parametrize(
@@ -120,16 +120,16 @@ async def test_deleted_post_gets_no_reaction(socket, any_chat):
 async def test_telegrams_refusal_is_translated(socket, account, channel, rpc_name, expected):
     account.inject_error(SEND_REACTION, rpc_name)
 
-    assert await react(socket, channel, channel.publish("News")) == expected
+    assert await send_reaction(socket, channel, channel.publish("News")) == expected
 
 
 async def test_pace_applies_across_the_accounts_devices_and_workers(start_server, account, channel):
     first, second = [
         await (await start_server(reaction_interval_seconds=600)).connect(account) for _ in range(2)
     ]
-    await react(first, channel, channel.publish("First"))
+    await send_reaction(first, channel, channel.publish("First"))
 
-    refusal = await react(second, channel, channel.publish("Second"))
+    refusal = await send_reaction(second, channel, channel.publish("Second"))
 
     assert refusal == build_refusal("rateLimited", retryAfter=pytest.approx(600, abs=60))
     assert len(account.get_requests(SEND_REACTION)) == 1
@@ -138,9 +138,9 @@ async def test_pace_applies_across_the_accounts_devices_and_workers(start_server
 async def test_flood_wait_outlasts_the_connection(server, socket, account, channel):
     account.inject_error(SEND_REACTION, "FLOOD_WAIT_600")
     message = channel.publish("News")
-    await react(socket, channel, message)
+    await send_reaction(socket, channel, message)
 
-    refusal = await react(await server.connect(account, socket.token), channel, message)
+    refusal = await send_reaction(await server.connect(account, socket.token), channel, message)
 
     assert refusal == build_refusal("floodWait", retryAfter=pytest.approx(600, abs=60))
     assert len(account.get_requests(SEND_REACTION)) == 1

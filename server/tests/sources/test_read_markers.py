@@ -1,4 +1,4 @@
-from tests.support.sockets import build_refusal
+from tests.support.sockets import ACK, build_refusal
 
 
 async def test_marker_stops_at_the_given_message(socket, any_chat):
@@ -9,7 +9,7 @@ async def test_marker_stops_at_the_given_message(socket, any_chat):
         "read.mark", source=socket.get_ref(any_chat), maxMessageId=heard.id
     )
 
-    assert (reply, any_chat.unread_count) == ({"type": "ack"}, 1)
+    assert (reply, any_chat.unread_count) == (ACK, 1)
 
 
 async def test_marker_of_zero_which_telegram_reads_as_everything_is_refused(socket, channel):

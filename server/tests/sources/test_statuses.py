@@ -1,6 +1,8 @@
 import pytest
 from telethon import functions
 
+from tests.support.chats import add_channels
+
 GET_PEER_DIALOGS = functions.messages.GetPeerDialogsRequest
 # The requests of Telethon's own `connect`.
 HANDSHAKE = [
@@ -9,13 +11,6 @@ HANDSHAKE = [
     functions.updates.GetStateRequest,
     functions.updates.GetDifferenceRequest,
 ]
-
-
-def add_channels(account, count):
-    chats = [account.add_chat(f"Channel {index}") for index in range(count)]
-    for chat in chats:
-        chat.publish("Hello")
-    return chats
 
 
 async def test_status_has_the_read_state_and_the_revision(socket, channel):

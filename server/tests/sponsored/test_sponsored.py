@@ -2,6 +2,7 @@ import pytest
 from telethon import functions, types
 
 from earshot.sponsored import service
+from tests.support.sockets import ACK
 
 GET_SPONSORED = functions.messages.GetSponsoredMessagesRequest
 RANDOM_ID = b"\x00\xff opaque"
@@ -61,10 +62,10 @@ async def test_getting_a_message_reports_no_view(socket, account, sponsored_chan
 
 
 async def test_view_is_reported(socket, account):
-    assert await socket.request("sponsored.view", randomId=RANDOM_ID.hex()) == {"type": "ack"}
+    assert await socket.request("sponsored.view", randomId=RANDOM_ID.hex()) == ACK
     assert (account.sponsored_views, account.sponsored_clicks) == ([RANDOM_ID], [])
 
 
 async def test_click_is_reported(socket, account):
-    assert await socket.request("sponsored.click", randomId=RANDOM_ID.hex()) == {"type": "ack"}
+    assert await socket.request("sponsored.click", randomId=RANDOM_ID.hex()) == ACK
     assert (account.sponsored_views, account.sponsored_clicks) == ([], [RANDOM_ID])

@@ -6,10 +6,9 @@ import pytest
 from telethon import functions
 
 from earshot.limits.sizes import MAX_CONCURRENT_REQUESTS, MAX_FRAME_BYTES, MAX_SOURCES_PER_REQUEST
-from tests.support.sockets import build_refusal
+from tests.support.sockets import ACK, build_refusal
 from tests.support.waiting import wait_until
 
-ACK = {"type": "ack"}
 GET_DIALOGS = functions.messages.GetDialogsRequest
 
 

@@ -8,7 +8,7 @@ from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
 from earshot.schemas import INT32_MAX
-from tests.support.sockets import INTERIM_TYPES
+from tests.support.sockets import ACK, INTERIM_TYPES
 
 JSON_VALUES = st.recursive(
     st.none() | st.booleans() | st.integers() | st.floats() | st.text(),
@@ -88,11 +88,11 @@ async def check_answers(socket, strategy, example_count):
 
 
 @pytest.fixture
-async def bystander(server, simulator):
+async def other_socket(server, simulator):
     return await server.connect(simulator.create_account("noChats"))
 
 
-async def test_every_plausible_frame_gets_a_typed_answer(socket, channel, group, bystander):
+async def test_every_plausible_frame_gets_a_typed_answer(socket, channel, group, other_socket):
     for index in range(10):
         channel.publish(f"Post {index}")
         group.publish(f"Message {index}")
@@ -100,12 +100,12 @@ async def test_every_plausible_frame_gets_a_typed_answer(socket, channel, group,
 
     await check_answers(socket, strategy, example_count=600)
 
-    assert await bystander.request("ping") == {"type": "ack"}
+    assert await other_socket.request("ping") == ACK
 
 
-async def test_arbitrary_data_gets_a_typed_answer(socket, bystander):
+async def test_arbitrary_data_gets_a_typed_answer(socket, other_socket):
     strategy = st.text() | st.binary() | JSON_VALUES.map(json.dumps)
 
     await check_answers(socket, strategy, example_count=200)
 
-    assert await bystander.request("ping") == {"type": "ack"}
+    assert await other_socket.request("ping") == ACK

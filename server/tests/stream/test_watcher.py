@@ -11,7 +11,7 @@ from tests.support.sockets import get_texts
 from tests.support.waiting import wait_until
 
 GET_HISTORY = functions.messages.GetHistoryRequest
-LAST_YEAR = datetime(2026, 1, 1, tzinfo=UTC)
+PAST_DATE = datetime(2026, 1, 1, tzinfo=UTC)
 
 
 @pytest.fixture
@@ -179,7 +179,7 @@ async def test_edit_is_pushed(socket, any_chat):
 async def test_edit_of_an_album_member_pushes_the_whole_album(socket, channel):
     channel.publish("Unrelated")
     members = [
-        channel.publish("", date=LAST_YEAR, media=build_photo(), grouped_id=7) for _ in "abc"
+        channel.publish("", date=PAST_DATE, media=build_photo(), grouped_id=7) for _ in range(3)
     ]
     await socket.watch(channel)
 

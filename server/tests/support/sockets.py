@@ -7,6 +7,7 @@ import json
 from earshot.stream.server_frames import ServerFrame
 from tests.support.waiting import TIMEOUT_SECONDS
 
+ACK = {"type": "ack"}
 INTERIM_TYPES = {"progress", "post.batch"}
 
 
