@@ -86,7 +86,7 @@ export function createAccountRegistry(clock: Clock): AccountRegistry {
 function createAccount(name: string, clock: Clock): FixtureAccount {
   const fixture = ACCOUNT_FIXTURES.find((account) => account.name === name)
   if (!fixture) throw new Error(`No fixture account has the name ${name}`)
-  const maskedPhone = `+1 ••• ••• ${fixture.phone.slice(-4)}`
+  const maskedPhone = `+1 ••• ••${fixture.phone.slice(-2)}`
 
   const account: FixtureAccount = {
     fixture,

@@ -1,7 +1,7 @@
 import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios'
 import { createStore } from 'zustand/vanilla'
 
-import type { ClientFrame, ErrorCode, ErrorResponse, ServerFrame } from '@/api/generated'
+import type { ClientFrame, ErrorCode, ServerFrame } from '@/api/generated'
 import { zClientFrame, zServerFrame } from '@/api/generated/zod.gen'
 import type { Clock } from '@/platform/clock'
 import type { Network, Socket, SocketListener } from '@/platform/network'
@@ -13,15 +13,13 @@ import { createStreamHandler } from './streamHandler'
 /** A frame type, such as `reaction.send`, or an HTTP path, such as `/v1/sign-in/code`. */
 export type Operation = ClientFrame['type'] | `/${string}`
 
-/** Replace a hook at any time to inject faults. */
+/** Replace the hook at any time to inject faults. */
 export interface FaultHooks {
   /**
    * Returns a delay in milliseconds for each delivery of a frame, in either direction: `[0]`
    * delivers it at once, `[]` drops it, `[0, 0]` repeats it, and `[500]` lets others overtake it.
    */
   getDelays(frame: ClientFrame | ServerFrame): number[]
-  /** Returns the refusal with which to answer instead of handling the operation. */
-  getRefusal(operation: Operation): ErrorResponse | null
 }
 
 export interface FixtureServer extends Pick<AccountRegistry, 'getAccount'> {
@@ -48,7 +46,7 @@ export function createFixtureServer(clock: Clock): FixtureServer {
   const registry = createAccountRegistry(clock)
   const routes = createHttpRoutes(registry)
   const status = createStore(() => ({ isOnline: true }))
-  const queuedRefusals: { operation: Operation; response: ErrorResponse }[] = []
+  const queuedRefusals: { operation: Operation; refusal: Refusal }[] = []
   const socketDroppers = new Set<() => void>()
 
   function canConnect(): boolean {
@@ -56,12 +54,9 @@ export function createFixtureServer(clock: Clock): FixtureServer {
   }
 
   function runHandler<Reply>(operation: Operation, handler: () => Reply): Reply | Refusal {
-    const index = queuedRefusals.findIndex((refusal) => refusal.operation === operation)
-    const response =
-      index === -1
-        ? server.faults.getRefusal(operation)
-        : queuedRefusals.splice(index, 1)[0]?.response
-    if (response) return new Refusal(response.error, response.retryAfter)
+    const index = queuedRefusals.findIndex((entry) => entry.operation === operation)
+    const [queued] = index === -1 ? [] : queuedRefusals.splice(index, 1)
+    if (queued) return queued.refusal
     try {
       return handler()
     } catch (error) {
@@ -136,7 +131,7 @@ export function createFixtureServer(clock: Clock): FixtureServer {
 
   const server: FixtureServer = {
     network: { status, http: axios.create({ adapter: sendHttpRequest }), openSocket },
-    faults: { getDelays: () => [0], getRefusal: () => null },
+    faults: { getDelays: () => [0] },
     requests: [],
     urls: [],
     isReachable: true,
@@ -146,7 +141,7 @@ export function createFixtureServer(clock: Clock): FixtureServer {
       if (!isOnline) server.dropConnections()
     },
     refuseNext(operation, error, retryAfter) {
-      queuedRefusals.push({ operation, response: { error, retryAfter } })
+      queuedRefusals.push({ operation, refusal: new Refusal(error, retryAfter) })
     },
     dropConnections: () => [...socketDroppers].forEach((drop) => drop()),
     getConnectionCount: () => socketDroppers.size,

@@ -9,7 +9,7 @@ import { redirectCloudHosts } from '../cloudFakes/redirectCloudHosts'
 const AIRPLANE_MODE_KEY = 'isAirplaneMode'
 
 export interface SwitchableNetwork extends Network {
-  /** Cuts open sockets and fails new requests. The setting survives a reload. */
+  /** Drops open sockets and fails new requests. The setting survives a reload. */
   setAirplaneMode(isOn: boolean): void
 }
 
@@ -17,7 +17,7 @@ export function createSwitchableNetwork(cloudFakesUrl: string): SwitchableNetwor
   const status = createStore(() => ({
     isOnline: sessionStorage.getItem(AIRPLANE_MODE_KEY) !== 'true',
   }))
-  const socketCutters = new Set<() => void>()
+  const socketDroppers = new Set<() => void>()
 
   const http = redirectCloudHosts(axios.create(), cloudFakesUrl)
   http.interceptors.request.use((config) => {
@@ -36,25 +36,25 @@ export function createSwitchableNetwork(cloudFakesUrl: string): SwitchableNetwor
       const socket = openWebSocket(url, {
         ...listener,
         onClose() {
-          socketCutters.delete(cutSocket)
+          socketDroppers.delete(dropSocket)
           listener.onClose()
         },
       })
       function close(): void {
-        socketCutters.delete(cutSocket)
+        socketDroppers.delete(dropSocket)
         socket.close()
       }
-      function cutSocket(): void {
+      function dropSocket(): void {
         close()
         listener.onClose()
       }
-      socketCutters.add(cutSocket)
+      socketDroppers.add(dropSocket)
       return { send: socket.send, close }
     },
     setAirplaneMode(isOn) {
       sessionStorage.setItem(AIRPLANE_MODE_KEY, String(isOn))
       status.setState({ isOnline: !isOn })
-      if (isOn) for (const cutSocket of socketCutters) cutSocket()
+      if (isOn) for (const dropSocket of socketDroppers) dropSocket()
     },
   }
 }
