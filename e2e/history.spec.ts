@@ -1,3 +1,5 @@
+import { DAY_MS } from '@/utils/duration'
+
 import { WORLD_BRIEFING } from './support/chats'
 import { expect, test } from './support/fixtures'
 import { openWithListeningRecords } from './support/seedListening'
@@ -15,9 +17,9 @@ test('acceptance 4: a post skipped mid-speech gets no reaction and shows as skip
 
   // Reactions leave in order, so one for the skipped post would have arrived first.
   await expect
-    .poll(() => app.getLikedMessageIds(chatId), { timeout: 60_000 })
+    .poll(() => app.getThumbsUpMessageIds(chatId), { timeout: 60_000 })
     .toContain(firstUnreadId + 1)
-  expect(await app.getLikedMessageIds(chatId)).not.toContain(firstUnreadId)
+  expect(await app.getThumbsUpMessageIds(chatId)).not.toContain(firstUnreadId)
   await app.openTab('History')
   await expect(app.getButton(/^World Briefing, Skipped, /)).toHaveCount(1)
   await expect(app.getButton(/^World Briefing, Heard, .*Thumbs-up sent$/).first()).toBeVisible()
@@ -50,7 +52,7 @@ test('scrolling reaches the oldest day', async ({ app, page }) => {
     .getButton(/, Heard, /)
     .first()
     .hover()
-  const oldestDay = new Date(Date.now() - 13 * 86_400_000)
+  const oldestDay = new Date(Date.now() - 13 * DAY_MS)
   const dayLabel = oldestDay.toLocaleDateString('en-US', { month: 'short', day: 'numeric' })
 
   await expect(async () => {

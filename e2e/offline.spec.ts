@@ -10,13 +10,13 @@ test('acceptance 5: cached posts play offline, and their reactions follow later'
 
   await app.getButton('Play').click()
   await expect(page.getByText('All caught up').first()).toBeVisible({ timeout: 30_000 })
-  expect(await app.getLikedMessageIds(TECH_DAILY.chatId)).toEqual([])
+  expect(await app.getThumbsUpMessageIds(TECH_DAILY.chatId)).toEqual([])
 
   await app.restart()
   await app.setAirplaneMode(false)
 
   await expect
-    .poll(() => app.getLikedMessageIds(TECH_DAILY.chatId), { timeout: 45_000 })
+    .poll(() => app.getThumbsUpMessageIds(TECH_DAILY.chatId), { timeout: 45_000 })
     .toEqual([201, 202, 203, 204, 205, 206])
 })
 

@@ -50,7 +50,7 @@ test('acceptance 3: a finished post gets a thumbs-up in Telegram', async ({ app,
   await app.getButton('Pause').click()
 
   await expect
-    .poll(() => app.getLikedMessageIds(WORLD_BRIEFING.chatId))
+    .poll(() => app.getThumbsUpMessageIds(WORLD_BRIEFING.chatId))
     .toEqual([WORLD_BRIEFING.firstUnreadId])
 })
 

@@ -1,11 +1,6 @@
-import { WORLD_BRIEFING } from './support/chats'
+import { CHATS_WITH_DUPLICATE, WORLD_BRIEFING } from './support/chats'
 import { expect, test } from './support/fixtures'
-import {
-  CHATS_WITH_DUPLICATE,
-  fillPronunciation,
-  muteWords,
-  openReadingRules,
-} from './support/speech'
+import { fillPronunciation, muteWords, openReadingRules } from './support/readingRules'
 
 test('a muted word leaves its post out until it is removed', async ({ app }) => {
   await app.openWithSources([WORLD_BRIEFING.title])

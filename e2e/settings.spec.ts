@@ -78,10 +78,7 @@ test('acceptance 12: signing out shows Sign-in and leaves no sources, cache or h
   const storedKeys = await app.evaluate(({ platform }) => platform.keyValueStore.getAllKeys())
   expect(storedKeys.filter((key) => key.startsWith('account/'))).toEqual([])
 
-  await app.evaluate(async ({ services: { auth } }, { phone, loginCode }) => {
-    await auth.requestCode(phone)
-    await auth.submitCode(loginCode)
-  }, app.login)
+  await app.signIn()
   await expect(page.getByRole('switch', { name: WORLD_BRIEFING.title })).not.toBeChecked()
   expect(await app.evaluate(({ account }) => account.posts.state.getState().cachedCount)).toBe(0)
   await app.openTab('History')

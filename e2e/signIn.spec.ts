@@ -103,9 +103,7 @@ test('after a revocation, the same account finds its sources and gets new posts'
   await signIn(app)
 
   await expect(app.getTab('Listen')).toHaveAttribute('aria-selected', 'true')
-  await expect
-    .poll(() => app.evaluate(({ account }) => account.posts.state.getState().queuedCount))
-    .toBe(10)
+  await expect.poll(() => app.getQueuedCount()).toBe(10)
 })
 
 test.describe('with large text on a small phone', () => {

@@ -1,3 +1,5 @@
+import { HOUR_MS } from '@/utils/duration'
+
 import type { AppDriver } from './support/appDriver'
 import { expect, test } from './support/fixtures'
 import { getSourceSwitch } from './support/signIn'
@@ -6,10 +8,6 @@ function getSavedTitles(app: AppDriver) {
   return app.evaluate(({ account }) =>
     account.sources.state.getState().selected.map(({ title }) => title)
   )
-}
-
-function getQueuedCount(app: AppDriver) {
-  return app.evaluate(({ account }) => account.posts.state.getState().queuedCount)
 }
 
 test('dragging a handle changes the play order', async ({ app, page }) => {
@@ -52,7 +50,7 @@ test('one of 1,000 chats can be found, selected and fetched', async ({ app, page
   await app.getButton('Clear search').click()
   await app.getButton('Save').click()
 
-  await expect.poll(() => getQueuedCount(app)).toBe(3)
+  await expect.poll(() => app.getQueuedCount()).toBe(3)
 })
 
 test('300 selected chats mount only a few screens of rows', async ({ app, page }) => {
@@ -72,7 +70,7 @@ test('a backlog of 50,000 posts fills the cache and no more', async ({ app }) =>
 
   await app.getButton('Play everything').click()
 
-  await expect.poll(() => getQueuedCount(app)).toBe(1000)
+  await expect.poll(() => app.getQueuedCount()).toBe(1000)
   expect(await app.evaluate(({ account }) => account.posts.listAll()[0]?.messageId)).toBe(1)
 })
 
@@ -83,9 +81,9 @@ test('a large backlog can start from the last day', async ({ app }) => {
 
   await app.getButton('Start from the last day').click()
 
-  await expect.poll(() => getQueuedCount(app)).toBeGreaterThan(0)
+  await expect.poll(() => app.getQueuedCount()).toBeGreaterThan(0)
   const sentAt = await app.evaluate(({ account }) => account.posts.listAll()[0]!.sentAt)
-  expect((Date.now() - Date.parse(sentAt)) / 3_600_000).toBeCloseTo(24, 0)
+  expect((Date.now() - Date.parse(sentAt)) / HOUR_MS).toBeCloseTo(24, 0)
 })
 
 test('in landscape, Save leaves room for two rows', async ({ app, page }) => {

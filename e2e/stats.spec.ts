@@ -2,6 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@/utils/duration'
 
 import { WORLD_BRIEFING } from './support/chats'
 import { expect, test } from './support/fixtures'
+import { startPlayback } from './support/player'
 
 const LONG_POST_COUNT = 12
 
@@ -25,20 +26,17 @@ test('acceptance 10: after 10 minutes of listening, Stats shows about 10 minutes
   await app.evaluate(({ services }) =>
     services.readingRules.setState({ excludesDuplicates: false })
   )
-  const getQueuedCount = () =>
-    app.evaluate(({ account }) => account.posts.state.getState().queuedCount)
-  const totalCount = (await getQueuedCount()) + LONG_POST_COUNT
+  const totalCount = (await app.getQueuedCount()) + LONG_POST_COUNT
   for (let postNumber = 1; postNumber <= LONG_POST_COUNT; postNumber++) {
     await app.telegram.publishMessage(WORLD_BRIEFING.chatId, { text: buildLongText(postNumber) })
   }
-  await expect.poll(getQueuedCount).toBe(totalCount)
+  await expect.poll(() => app.getQueuedCount()).toBe(totalCount)
 
-  await app.getButton('Play').click()
-  await expect(app.getButton('Pause')).toBeVisible()
+  await startPlayback(app)
   await app.advanceClock(10 * MINUTE_MS + 10 * SECOND_MS)
   await app.getButton('Pause').click()
 
-  const heardCount = totalCount - (await getQueuedCount())
+  const heardCount = totalCount - (await app.getQueuedCount())
   expect(heardCount).toBeGreaterThan(5)
   await app.openTab('Stats')
   await page.getByRole('radio', { name: 'Day' }).click()

@@ -1,6 +1,8 @@
-import { TECH_DAILY, WORLD_BRIEFING } from './support/chats'
+import { CHATS_WITH_DUPLICATE, TECH_DAILY, WORLD_BRIEFING } from './support/chats'
 import { expect, test } from './support/fixtures'
-import { CHATS_WITH_DUPLICATE, openBacklog, openUpNext } from './support/speech'
+import { openBacklog, openUpNext } from './support/upNext'
+
+const PORTUGAL_POST_ID = 102
 
 test.describe('with two plain chats', () => {
   test.beforeEach(async ({ app }) => {
@@ -37,6 +39,22 @@ test.describe('with two plain chats', () => {
     await app.getButton('Undo').click()
     await expect(page.getByRole('heading', { name: /^World Briefing, 9 posts/ })).toBeVisible()
   })
+
+  test('shows an edit made in Telegram', async ({ app }) => {
+    await app.telegram.editMessage(WORLD_BRIEFING.chatId, PORTUGAL_POST_ID, 'Spain ran on wind.')
+    await expect(app.getButton(/^Spain ran on wind/)).toBeVisible()
+  })
+
+  test('drops a post deleted in Telegram', async ({ app, page }) => {
+    await app.telegram.deleteMessage(WORLD_BRIEFING.chatId, PORTUGAL_POST_ID)
+    await expect(page.getByText(/^14 posts · about/)).toBeVisible()
+    await expect(app.getButton(/^Portugal/)).toBeHidden()
+  })
+
+  test('drops the posts read in Telegram', async ({ app, page }) => {
+    await app.telegram.markRead(TECH_DAILY.chatId, TECH_DAILY.firstUnreadId + 1)
+    await expect(page.getByText(/^13 posts · about/)).toBeVisible()
+  })
 })
 
 test('a long backlog is collapsed until the listener expands it', async ({ app }) => {
@@ -53,6 +71,6 @@ test('a repeat is listed with its reason and plays without a reaction', async ({
   await app.getButton('Left out, 1').click()
   await app.getButton(/^The Harbour Bridge.*Repeats a post in City Transit Alerts/).click()
   await expect
-    .poll(() => app.getLikedMessageIds(riversideChatId), { timeout: 30_000 })
+    .poll(() => app.getThumbsUpMessageIds(riversideChatId), { timeout: 30_000 })
     .toEqual([1101, 1102])
 })

@@ -1,15 +1,9 @@
 import { expect } from '@playwright/test'
 
 import type { AppDriver } from '../support/appDriver'
-import { WORLD_BRIEFING } from '../support/chats'
-import {
-  CHATS_WITH_DUPLICATE,
-  fillPronunciation,
-  muteWords,
-  openBacklog,
-  openReadingRules,
-  openUpNext,
-} from '../support/speech'
+import { CHATS_WITH_DUPLICATE, WORLD_BRIEFING } from '../support/chats'
+import { fillPronunciation, muteWords, openReadingRules } from '../support/readingRules'
+import { openBacklog, openUpNext } from '../support/upNext'
 import type { Scene } from './scene'
 
 async function showQueue(app: AppDriver) {

@@ -54,6 +54,11 @@ export class AppDriver {
   /** Opens the app signed in, on Sources. */
   async openSignedIn(options?: AppOptions) {
     await this.open(options)
+    await this.signIn()
+  }
+
+  /** Signs in from the phone step, without the screens. */
+  async signIn() {
     await this.evaluate(async ({ services: { auth } }, { phone, loginCode, password }) => {
       await auth.requestCode(phone)
       await auth.submitCode(loginCode)
@@ -113,8 +118,12 @@ export class AppDriver {
     return this.evaluate(({ platform }) => platform.deviceSpeech.utterances.map(({ text }) => text))
   }
 
+  getQueuedCount() {
+    return this.evaluate(({ account }) => account.posts.state.getState().queuedCount)
+  }
+
   /** The ids of the chat's messages that carry the user's thumbs-up at Telegram. */
-  async getLikedMessageIds(chatId: number) {
+  async getThumbsUpMessageIds(chatId: number) {
     const { reactions } = await this.telegram.getState()
     return reactions
       .filter((reaction) => reaction.chatId === chatId && reaction.emojis.includes('👍'))

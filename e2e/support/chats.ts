@@ -5,3 +5,6 @@ export const WORLD_BRIEFING = {
   firstUnreadId: 101,
 }
 export const TECH_DAILY = { chatId: -1000000001002, title: 'Tech Daily', firstUnreadId: 201 }
+
+/** The first post of the second chat repeats the first post of the first. */
+export const CHATS_WITH_DUPLICATE = ['City Transit Alerts', 'Riverside Neighbours']
