@@ -3,7 +3,7 @@
 from datetime import UTC, datetime
 
 import pytest
-from telethon import functions
+from telethon import functions, types
 
 from dev.simulator.content import build_photo
 from earshot.limits.sizes import MAX_PUSH_BURST
@@ -239,3 +239,16 @@ async def test_source_that_refuses_its_history_becomes_unavailable(socket, accou
     channel.publish("Members only")
 
     assert (await socket.receive("source.status"))["status"]["isAvailable"] is False
+
+
+async def test_rejoined_source_becomes_available_after_a_failed_check(
+    polling_socket, account, channel
+):
+    channel.is_accessible = False
+    await polling_socket.watch(channel)
+    account.inject_error(functions.messages.GetPeerDialogsRequest, "FLOOD_WAIT_1")
+
+    channel.is_accessible = True
+    account.push_update(channel, types.UpdateChannel(channel.bare_id), users=[])
+
+    assert (await polling_socket.receive("source.status"))["status"]["isAvailable"] is True

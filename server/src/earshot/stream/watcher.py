@@ -109,7 +109,13 @@ class SourceWatcher:
         for source in sources:
             source.is_status_stale = False
         refs = [source.ref for source in sources]
-        statuses = await fetch_statuses(self._reader.telegram, refs, self._reader.platform)
+        try:
+            statuses = await fetch_statuses(self._reader.telegram, refs, self._reader.platform)
+        except TelegramError:
+            # The next poll marks only the available sources as stale again.
+            for source in sources:
+                source.is_status_stale |= source.is_unavailable
+            raise
         for source, status in zip(sources, statuses, strict=True):
             source.record_status(status)
 
