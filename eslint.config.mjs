@@ -39,6 +39,10 @@ const FEATURE_IMPORTS = {
   group: ['@/api/*', '@/features/*', '@/navigation/*', '@/screens/*', '@/services/*'],
   message: 'Design-system primitives import only theme/ and utils/.',
 }
+const UNICODE_PROPERTY_LITERALS = {
+  selector: String.raw`Literal[regex.pattern=/\\p\{([LMN][a-z]?|Script=Latin)\}/i]`,
+  message: 'Use new RegExp: Babel expands this property in a literal into kilobytes of ranges.',
+}
 
 function restrictImports(files, patterns) {
   return { files, ignores: TEST_FILES, rules: { 'no-restricted-imports': ['error', { patterns }] } }
@@ -74,6 +78,7 @@ export default tseslint.config(
     ignores: TEST_FILES,
     rules: {
       'no-console': 'error',
+      'no-restricted-syntax': ['error', UNICODE_PROPERTY_LITERALS],
       // Tests and the preview run on V8, which has these; Hermes does not.
       'no-restricted-globals': ['error', 'structuredClone', 'Buffer', 'window', 'document'],
       'no-restricted-properties': [

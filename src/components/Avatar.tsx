@@ -5,7 +5,7 @@ import { AVATAR_TEXT_COLOR, getChatTint, RADIUS } from '@/theme'
 
 import { AppText } from './AppText'
 
-const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*/gu
+const WORD = new RegExp(String.raw`[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*`, 'gu')
 
 /** Returns the first letters of the first two words, ignoring emoji and punctuation. */
 export function getInitials(name: string): string {

@@ -29,7 +29,7 @@ const MIN_UNLINKED_SHARE = 0.25
 const MIN_BODY_WORD_COUNT = 4
 
 const TAG = /[#@]\S+/g
-const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u
+const LETTER_OR_DIGIT = new RegExp(String.raw`[\p{L}\p{N}]`, 'u')
 const BODY_SAMPLE_LENGTH = 200
 
 function isTagLine({ text }: MappedText): boolean {

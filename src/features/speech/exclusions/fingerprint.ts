@@ -30,7 +30,7 @@ const MIN_SHORT_BODY_WORD_COUNT = 6
 const MAX_CREDIT_WORD_COUNT = 8
 const MAX_PREFIX_COUNT = 5
 const SENTENCE_END = /[.!?…؟।] |[。！？]/g
-const NUMBER = /(?<![@\w])\p{N}/u
+const NUMBER = new RegExp(String.raw`(?<![@\w])\p{N}`, 'u')
 
 /** Whether `line` is like `via @channel`, or a footer that is not learned yet. */
 function isCredit(post: Post, line: MappedText): boolean {

@@ -13,7 +13,7 @@ function defineScript(scriptNames: string, languages: string): Script {
 }
 
 export const LATIN: Script = {
-  pattern: /\p{Script=Latin}[\p{Script=Latin}\p{M}'’]*/gu,
+  pattern: new RegExp(String.raw`\p{Script=Latin}[\p{Script=Latin}\p{M}'’]*`, 'gu'),
   languages: [],
 }
 export const HAN_AND_KANA = defineScript('Han Hiragana Katakana', 'zh ja')
@@ -71,7 +71,7 @@ export function findMainScript(text: string): ScriptSample | null {
 
   let remainder = text.replace(LATIN.pattern, ' ')
   for (const script of NON_LATIN_SCRIPTS) {
-    if (!/\p{L}/u.test(remainder)) break
+    if (!new RegExp(String.raw`\p{L}`, 'u').test(remainder)) break
     const words = remainder.match(script.pattern)
     if (!words) continue
     remainder = remainder.replace(script.pattern, ' ')

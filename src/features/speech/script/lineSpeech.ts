@@ -7,10 +7,9 @@ import { splitSentences } from '../text/sentences'
 import type { Pronouncer } from './pronunciations'
 
 /** The sign of a hashtag or a mention; not the one in `C#`, `#1` or an e-mail address. */
-const TAG_SIGN = /(?<![\w&.+-])(?:#(?=\d*[\p{L}_])|@(?=[A-Za-z]))/gu
+const TAG_SIGN = new RegExp(String.raw`(?<![\w&.+-])(?:#(?=\d*[\p{L}_])|@(?=[A-Za-z]))`, 'gu')
 const UNDERSCORES = /_+/g
 const BULLET = /^(?:[•‣⁃·∙] ?|[*>] )/g
-const WORD_CHARACTER = /[\p{L}\p{N}\uE000-\uE002]/u
 
 export function expandPlaceholders(sentence: MappedText, language: string): MappedText {
   const { words } = getSpokenWords(language)
@@ -20,8 +19,7 @@ export function expandPlaceholders(sentence: MappedText, language: string): Mapp
     [PLACEHOLDERS.spoiler]: words.spoiler,
   }
   return replaceMatches(sentence, PLACEHOLDER, ({ 0: placeholder, index, input }) => {
-    const getPadding = (offset: number): string =>
-      WORD_CHARACTER.test(input.charAt(offset)) ? ' ' : ''
+    const getPadding = (offset: number): string => (isSpeakable(input.charAt(offset)) ? ' ' : '')
     return `${getPadding(index - 1)}${expansions[placeholder]}${getPadding(index + 1)}`
   })
 }

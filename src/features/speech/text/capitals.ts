@@ -11,8 +11,8 @@ const ACRONYMS = new Set(
   ).split(' ')
 )
 
-const WORD = /\p{L}[\p{L}\p{M}\p{N}'’]*/gu
-const CAPITALS = /^[\p{Lu}\p{M}'’]+$/u
+const WORD = new RegExp(String.raw`\p{L}[\p{L}\p{M}\p{N}'’]*`, 'gu')
+const CAPITALS = new RegExp(String.raw`^[\p{Lu}\p{M}'’]+$`, 'u')
 const LATIN_OR_CYRILLIC_CONSONANTS = /^[B-DF-HJ-NP-TV-XZБ-ДЖЗЙ-НП-ТФ-Щ]{2,}$/
 const MIN_RUN_WORD_COUNT = 3
 /** A shorter word among lower-case words is more probably an acronym than emphasis. */

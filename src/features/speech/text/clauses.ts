@@ -13,7 +13,7 @@ const BREAKS = [
   /^.*(?:[,،] | [—–] |[，、])/s,
   /^.* /s,
   // Between any two characters, except inside a surrogate pair or before a combining mark.
-  /^.*(?=[^\p{M}\p{Cs}])/su,
+  new RegExp(String.raw`^.*(?=[^\p{M}\p{Cs}])`, 'su'),
 ]
 
 function findPartLength(text: string): number {

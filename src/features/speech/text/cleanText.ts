@@ -29,7 +29,10 @@ const PICTOGRAPH = [
 ].join('|')
 const EMOJI = new RegExp(`(?:${PICTOGRAPH})(?:\\u200D|\\uFE0E|\\uFE0F)*`, 'gu')
 /** What a keycap leaves around its digit, and joiners that follow no letter. */
-const EMOJI_REMAINDER = /[\uFE00-\uFE0F]|\u20E3|[\u200C\u200D](?<![\p{L}\p{M}].)/gu
+const EMOJI_REMAINDER = new RegExp(
+  String.raw`[\uFE00-\uFE0F]|\u20E3|[\u200C\u200D](?<![\p{L}\p{M}].)`,
+  'gu'
+)
 /** Rules such as `-----`, and Markdown emphasis that was never rendered. */
 const DECORATION = /[-–—―_=*~•·#+]{3,}|(?<!\d)\*\*|__|~~|`/g
 const EXTRA_SPACE = /[^\S\n]{2,}|[^\S\n ]/g

@@ -1,5 +1,5 @@
 /** Letters, digits and the few signs that change a meaning. */
-const SIGNIFICANT_CHARACTER = /[\p{L}\p{M}\p{N}\p{Sc}\p{Cs}%?？؟+<>]/u
+const SIGNIFICANT_CHARACTER = new RegExp(String.raw`[\p{L}\p{M}\p{N}\p{Sc}\p{Cs}%?？؟+<>]`, 'u')
 const INSIGNIFICANT = 1
 const MINUS_CODES = ['-', '−'].map((sign) => sign.charCodeAt(0))
 

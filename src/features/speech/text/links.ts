@@ -32,7 +32,7 @@ const LINK = new RegExp(
 /** Every link contains this, and most posts do not. */
 const LINK_HINT = /:\/\/|\.[\wрубРУБ]/
 const MAX_DISPLAYED_LINK_LENGTH = 24
-const LINK_RUN = /\uE000(?:[^\p{L}\p{N}\uE000-\uE002]{0,20}\uE000)+/gu
+const LINK_RUN = new RegExp(String.raw`\uE000(?:[^\p{L}\p{N}\uE000-\uE002]{0,20}\uE000)+`, 'gu')
 
 /** Replaces each link that is written out with the link placeholder. */
 export function replaceLinks(input: MappedText): MappedText {

@@ -6,7 +6,7 @@ export const PLACEHOLDERS = { link: '\uE000', codeBlock: '\uE001', spoiler: '\uE
 
 export const PLACEHOLDER = /[\uE000-\uE002]/g
 
-const SPEAKABLE_CHARACTER = /[\p{L}\p{N}\uE000-\uE002]/u
+const SPEAKABLE_CHARACTER = new RegExp(String.raw`[\p{L}\p{N}\uE000-\uE002]`, 'u')
 
 /** An engine may never call back for a text of punctuation alone. */
 export function isSpeakable(text: string): boolean {

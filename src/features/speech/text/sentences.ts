@@ -17,10 +17,13 @@ const UNSPACED_TERMINATOR = /[。．！？｡।។။]/
 const CJK_START = /^[\u3040-\u30FF\u3400-\u9FFF]/
 /** After a closing quotation mark or bracket, a particle or a comma continues the sentence. */
 const CJK_CONTINUATION = /^(?:[とっのをがはにでも、，,。]|라고|고\s|며\s)/
-const LAST_TOKEN = /[\p{L}\p{M}\p{N}°.]*$/u
-const NEXT_WORD = /^[^\p{L}\p{N}\uE000-\uE002]*([\p{L}\p{N}]+|[\uE000-\uE002])/u
+const LAST_TOKEN = new RegExp(String.raw`[\p{L}\p{M}\p{N}°.]*$`, 'u')
+const NEXT_WORD = new RegExp(
+  String.raw`^[^\p{L}\p{N}\uE000-\uE002]*([\p{L}\p{N}]+|[\uE000-\uE002])`,
+  'u'
+)
 /** Unicode classes Georgian letters as lower case, although its sentences have no capital. */
-const LOWER_CASE_WORD = /^(?![\u10D0-\u10FF])\p{Ll}+$/u
+const LOWER_CASE_WORD = new RegExp(String.raw`^(?![\u10D0-\u10FF])\p{Ll}+$`, 'u')
 /** Thai and Lao end a sentence with a space, which they also put between its clauses. */
 const THAI_SPACE = /[\u0E01-\u0EFF] (?=[\u0E01-\u0E44\u0E81-\u0EC4])/g
 const MIN_THAI_SENTENCE_LENGTH = 50
@@ -28,9 +31,17 @@ const MIN_THAI_SENTENCE_LENGTH = 50
 const CONTEXT_LENGTH = 24
 
 const LIST_MARKER = /(?<=^|\s)(?:[•⁃] ?)?(\d{1,2}|[a-z])(\.\)|[.)])(?= )/g
-const SECTION_NUMBER = /^[^\p{L}\p{N}]*(?:\d{1,3}(?:\.\d{1,3})*|[IVX]+|\p{L})$/u
-const SINGLE_LETTER = /^[\p{Lu}\p{Ll}\p{Script=Devanagari}\p{Script=Arabic}]\p{M}*$/u
-const DOTTED_ABBREVIATION = /^(?:\p{L}{1,2}\.)+\p{L}{1,2}$/u
+const SECTION_NUMBER = new RegExp(
+  String.raw`^[^\p{L}\p{N}]*(?:\d{1,3}(?:\.\d{1,3})*|[IVX]+|\p{L})$`,
+  'u'
+)
+const SINGLE_LETTER = new RegExp(
+  String.raw`^[\p{Lu}\p{Ll}\p{Script=Devanagari}\p{Script=Arabic}]\p{M}*$`,
+  'u'
+)
+const DOTTED_ABBREVIATION = new RegExp(String.raw`^(?:\p{L}{1,2}\.)+\p{L}{1,2}$`, 'u')
+const NUMBER_WITH_UNIT = new RegExp(String.raw`\d[ -]?\p{Ll}$`, 'u')
+const LEADING_INITIAL = new RegExp(String.raw`^ \p{L}\.`, 'u')
 
 /** `before` is the sentence so far, or its last `CONTEXT_LENGTH` characters. */
 function isFinalStop(before: string, nextWord: string, language: string): boolean {
@@ -42,7 +53,7 @@ function isFinalStop(before: string, nextWord: string, language: string): boolea
   if (NAME_PREFIXES.has(token) || NAME_PREFIXES.has(uncapitalizedToken)) return false
   if (isNumberNext && NUMBER_PREFIXES.has(lowerToken)) return false
   // After a number, a single letter is a unit, as in `2007 г.`, and not an initial.
-  if (/\d[ -]?\p{Ll}$/u.test(before)) return !isNumberNext
+  if (NUMBER_WITH_UNIT.test(before)) return !isNumberNext
   const hasOrdinalStops = language === UNKNOWN_LANGUAGE || ORDINAL_STOP_LANGUAGES.has(language)
   const isOrdinal = hasOrdinalStops && /^\d{1,2}$/.test(token)
   if (isOrdinal || SINGLE_LETTER.test(token) || DOTTED_ABBREVIATION.test(token)) {
@@ -69,7 +80,7 @@ function isSentenceEnd(match: RegExpExecArray, sentenceStart: number, language: 
   // An omission inside a sentence: `[...]` or `. . .`
   if (before.endsWith('[') || terminator === '. . .') return false
   // `U.S. I` and `J. A. Smith`: a letter with its own full stop is another initial.
-  const followingWord = /^ \p{L}\./u.test(after) ? `${nextWord}.` : nextWord
+  const followingWord = LEADING_INITIAL.test(after) ? `${nextWord}.` : nextWord
   return terminator !== '.' || isFinalStop(before, followingWord, language)
 }
 

@@ -14,7 +14,10 @@ const SMALL_CAPITAL = /[ᴀʙᴄᴅᴇꜰɢʜɪᴊᴋʟᴍɴᴏᴘʀꜱᴛᴜᴠ
  * Emoji that stand for punctuation after a word, or for a sign before a number. At the start of a
  * line they are only a bullet.
  */
-const SIGN_EMOJI = /[‼❗⁉❓](?<=\p{L}.)|[➕➖✖➗](?<=[^\n].)(?=\uFE0F?\d)/gu
+const SIGN_EMOJI = new RegExp(
+  String.raw`[‼❗⁉❓](?<=\p{L}.)|[➕➖✖➗](?<=[^\n].)(?=\uFE0F?\d)`,
+  'gu'
+)
 const SIGNS: Record<string, string> = {
   '‼': '! ',
   '❗': '! ',

@@ -1,6 +1,10 @@
 /** The ends of clauses, then of words, then of any character with its combining marks. */
-const BOUNDARY_PATTERNS = [/[,;:)»”–—]\s+|[、，；：]/g, /\s+/g, /\P{M}\p{M}*/gu]
-const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u
+const BOUNDARY_PATTERNS = [
+  /[,;:)»”–—]\s+|[、，；：]/g,
+  /\s+/g,
+  new RegExp(String.raw`\P{M}\p{M}*`, 'gu'),
+]
+const LETTER_OR_DIGIT = new RegExp(String.raw`[\p{L}\p{N}]`, 'u')
 const SENTENCE_END = /[.!?…。！？][\p{Pe}\p{Pf}"']*$/u
 const CLAUSE_END = /[,;:、，；：]$/
 
