@@ -51,6 +51,8 @@ const NON_LATIN_SCRIPTS = [
 const LATIN_WORD_WEIGHT = 0.5
 const LATIN_NAME_WEIGHT = 0.2
 
+const LETTER = new RegExp(String.raw`\p{L}`, 'u')
+
 export interface ScriptSample {
   script: Script
   /** The words of the text that are in `script`. */
@@ -71,7 +73,7 @@ export function findMainScript(text: string): ScriptSample | null {
 
   let remainder = text.replace(LATIN.pattern, ' ')
   for (const script of NON_LATIN_SCRIPTS) {
-    if (!new RegExp(String.raw`\p{L}`, 'u').test(remainder)) break
+    if (!LETTER.test(remainder)) break
     const words = remainder.match(script.pattern)
     if (!words) continue
     remainder = remainder.replace(script.pattern, ' ')
