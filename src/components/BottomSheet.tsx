@@ -10,13 +10,13 @@ import {
   type ReactNode,
 } from 'react'
 import { useTranslation } from 'react-i18next'
-import { KeyboardAvoidingView, Modal, StyleSheet, useWindowDimensions, View } from 'react-native'
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated'
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native'
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  type PanGesture,
+} from 'react-native-gesture-handler'
+import Animated, { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { createThemedStyles, MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADIUS, SPACING } from '@/theme'
@@ -24,9 +24,11 @@ import { createThemedStyles, MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADIUS, SPAC
 import { AppText } from './AppText'
 import { FormScrollView } from './FormScrollView'
 import { IconButton } from './IconButton'
+import { useSheetMotion } from './useSheetMotion'
 
 /** Past this scale a long word would not fit beside the close button. */
 const MAX_TITLE_FONT_SCALE = 1.6
+const DRAG_HANDLE_WIDTH = 36
 
 type CloseSheet = (followUp?: () => void) => void
 
@@ -74,17 +76,8 @@ function SheetModal(props: BottomSheetProps): ReactElement {
   const { isVisible, title, onClose, isFullHeight } = props
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const { height: windowHeight } = useWindowDimensions()
   const followUpRef = useRef<(() => void) | undefined>(undefined)
-  const progress = useSharedValue(0)
-  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }))
-  const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - progress.get()) * windowHeight }],
-  }))
-
-  useEffect(() => {
-    progress.set(withTiming(isVisible ? 1 : 0, { duration: MOTION_DURATION_MS }))
-  }, [isVisible, progress])
+  const { scrimStyle, slideStyle, dragGesture } = useSheetMotion(isVisible, onClose)
 
   useEffect(() => {
     function runFollowUp(): void {
@@ -110,53 +103,66 @@ function SheetModal(props: BottomSheetProps): ReactElement {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <Animated.View
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={() => closeSheet()}
-        style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}
-      />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.frame, { paddingTop: insets.top + SPACING.xl }]}
-      >
+      {/* On Android a modal is outside the app's root view, so it needs one of its own. */}
+      <GestureHandlerRootView>
         <Animated.View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.sheet,
-            isFullHeight && styles.fill,
-            { paddingBottom: insets.bottom },
-            slideStyle,
-          ]}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => closeSheet()}
+          style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.frame, { paddingTop: insets.top + SPACING.xl }]}
         >
-          <CloseSheetContext value={closeSheet}>
-            <SheetContent {...props} />
-          </CloseSheetContext>
-        </Animated.View>
-      </KeyboardAvoidingView>
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.sheet,
+              isFullHeight && styles.fill,
+              { paddingBottom: insets.bottom },
+              slideStyle,
+            ]}
+          >
+            <CloseSheetContext value={closeSheet}>
+              <SheetContent {...props} dragGesture={dragGesture} />
+            </CloseSheetContext>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   )
 }
 
+type SheetContentProps = BottomSheetProps & { dragGesture: PanGesture }
+
 /** Keeps its last content during the exit animation, when the owner has already cleared it. */
 const SheetContent = memo(
-  function SheetContent({ title, isFullHeight, children }: BottomSheetProps): ReactElement {
+  function SheetContent({
+    title,
+    isFullHeight,
+    children,
+    dragGesture,
+  }: SheetContentProps): ReactElement {
     const { t } = useTranslation()
     const styles = useStyles()
     const closeSheet = useCloseSheet()
     return (
       <>
-        <View style={styles.header}>
-          <AppText
-            role="heading"
-            variant="heading"
-            numberOfLines={3}
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
-          <IconButton label={t('common.close')} icon={X} variant="quiet" onPress={closeSheet} />
-        </View>
+        <GestureDetector gesture={dragGesture}>
+          <View style={styles.header}>
+            <View style={styles.dragHandle} />
+            <AppText
+              role="heading"
+              variant="heading"
+              numberOfLines={3}
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            <IconButton label={t('common.close')} icon={X} variant="quiet" onPress={closeSheet} />
+          </View>
+        </GestureDetector>
         {isFullHeight ? (
           children
         ) : (
@@ -190,6 +196,17 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     padding: SPACING.sm,
     paddingLeft: SPACING.lg + SPACING.xs,
+    paddingTop: SPACING.md,
+  },
+  dragHandle: {
+    backgroundColor: colors.controlBorder,
+    borderRadius: 2,
+    height: 4,
+    left: '50%',
+    marginLeft: -DRAG_HANDLE_WIDTH / 2,
+    position: 'absolute',
+    top: SPACING.sm,
+    width: DRAG_HANDLE_WIDTH,
   },
   content: { gap: SPACING.md, paddingBottom: SPACING.lg, paddingHorizontal: SPACING.lg },
 }))

@@ -72,6 +72,7 @@ function SearchableOptions<Value>(props: OptionListProps<Value>): ReactElement {
         foldText([label, description, detail, keywords].join(' ')).includes(foldedQuery)
       )
     : props.options
+  const selectedIndex = matches.findIndex((option) => option.value === props.value)
 
   return (
     <>
@@ -84,6 +85,7 @@ function SearchableOptions<Value>(props: OptionListProps<Value>): ReactElement {
       <FlashList
         key={foldedQuery}
         data={matches}
+        initialScrollIndex={foldedQuery || selectedIndex < 0 ? undefined : selectedIndex}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={LIST_CONTENT_STYLE}
