@@ -10,8 +10,9 @@ const UNCACHED_ROW = /^Tech Daily, Heard/
 /** History holds a skipped post that is still cached, and a heard one that Telegram lacks. */
 async function openHistory() {
   const app = await startAppWithSources()
-  const { posts, player, history } = app.account
+  const { posts, player, history, stats } = app.account
   player.skipPost(posts.get('-1000000001001:101')!)
+  stats.addListeningTime(84_000)
   history.addEntry({
     post: buildPost({ chatId: -1000000001002, messageId: 7, lastMessageId: 7, text: 'Old news' }),
     chatTitle: 'Tech Daily',
@@ -30,6 +31,23 @@ it('heads a day with its totals, spelled out for screen readers', async () => {
   await openHistory()
 
   expect(await screen.findByRole('heading', { name: 'Today, 1 minute, 2 posts' })).toBeOnTheScreen()
+})
+
+it("heads a day with Stats' listening time, which a replay adds to", async () => {
+  const { account, pressButton, openTab, advanceClock } = await openHistory()
+  await pressButton(SKIPPED_ROW)
+  await advanceClock(10_000)
+  await act(account.player.previous)
+  await openTab('History')
+  await advanceClock(9000)
+  await act(account.player.pause)
+
+  const { seconds } = await account.stats.readSummary(['2027-01-06'])
+
+  expect(Math.round(seconds / 60)).toBe(2)
+  expect(
+    await screen.findByRole('heading', { name: 'Today, 2 minutes, 2 posts' })
+  ).toBeOnTheScreen()
 })
 
 it('shows only the chosen chat', async () => {

@@ -16,9 +16,7 @@ import type { HistoryRecorder } from './types'
 const CHATS_KEY = 'history/chats'
 
 const chatsSchema = z.array(z.object({ chatId: z.int(), title: z.string() }))
-const dayTotalSchema = z.object({ entryCount: z.int(), seconds: z.number() })
-
-export type DayTotal = z.infer<typeof dayTotalSchema>
+const dayTotalSchema = z.object({ entryCount: z.int() })
 
 export interface HistoryState {
   /** Every chat that has an entry, in order of first appearance. */
@@ -28,7 +26,7 @@ export interface HistoryState {
 export interface History extends HistoryRecorder {
   state: ReadonlyStore<HistoryState>
   openFeed(filter: HistoryFilter): HistoryFeed
-  readDayTotals(dateKeys: readonly string[]): Promise<Map<string, DayTotal>>
+  readEntryCount(dateKey: string): Promise<number>
   eraseExpiredPreviews(): Promise<void>
   clear(): void
 }
@@ -78,17 +76,15 @@ export async function loadHistory(
     addEntry(finishedPost) {
       const entry = buildHistoryEntry(finishedPost, clock.getTimeMs(), i18n.language)
       recordChat(entry.chatId, entry.chatTitle)
-      dayTotals.update(entry.dateKey, (total) => ({
-        entryCount: (total?.entryCount ?? 0) + 1,
-        seconds: (total?.seconds ?? 0) + entry.durationSec,
-      }))
+      dayTotals.update(entry.dateKey, (total) => ({ entryCount: (total?.entryCount ?? 0) + 1 }))
       const pageIndex = log.append(entry)
       if (entry.reaction === 'pending') {
         storage.set(getPendingReactionKey(getPostKey(entry)), pageIndex)
       }
     },
     openFeed: (filter) => openHistoryFeed(log, clock, filter),
-    readDayTotals: dayTotals.read,
+    readEntryCount: async (dateKey) =>
+      (await dayTotals.read([dateKey])).get(dateKey)?.entryCount ?? 0,
     eraseExpiredPreviews,
     clear() {
       log.clear()

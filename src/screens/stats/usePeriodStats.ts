@@ -1,9 +1,9 @@
-import { useIsFocused } from '@react-navigation/native'
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { useStore } from 'zustand'
 
 import { getPeriod, type Period, type PeriodQuery } from '@/features/stats/period'
 import type { StatsSummary } from '@/features/stats/summary'
+import { useStatsRevision } from '@/features/stats/useStatsRevision'
 import { getWeekStart } from '@/features/stats/weekStart'
 import { useAccountServices, useServices } from '@/services/ServicesContext'
 
@@ -19,9 +19,7 @@ export interface PeriodStats extends PeriodSelection {
 export function usePeriodStats({ kind, offset }: PeriodSelection): UseQueryResult<PeriodStats> {
   const { appSettings, platform } = useServices()
   const { stats } = useAccountServices()
-  const isForeground = useStore(platform.system.appState, (state) => state.isForeground)
-  const isOnView = useIsFocused() && isForeground
-  const revision = useStore(stats.state, (state) => (isOnView ? state.revision : null))
+  const revision = useStatsRevision()
   const locale = useStore(appSettings, (settings) => settings.locale)
   const weekStartsOn = getWeekStart(locale, platform.deviceLocale)
 
@@ -32,7 +30,7 @@ export function usePeriodStats({ kind, offset }: PeriodSelection): UseQueryResul
       const period = getPeriod({ kind, offset, nowMs, weekStartsOn })
       return { kind, offset, period, nowMs, summary: await stats.readSummary(period.dateKeys) }
     },
-    enabled: isOnView,
+    enabled: revision !== null,
     placeholderData: keepPreviousData,
     gcTime: 0,
   })
