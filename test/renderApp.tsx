@@ -1,17 +1,8 @@
-import { timeoutManager } from '@tanstack/react-query'
 import { act, render, screen, userEvent } from '@testing-library/react-native'
 
 import { App } from '@/App'
 
 import type { TestApp } from './startApp'
-
-// The timers that collect unused queries would keep Jest alive for five minutes.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearTimeout: (timer) => clearTimeout(Number(timer)),
-  clearInterval: (timer) => clearInterval(Number(timer)),
-})
 
 /** Renders the whole app on services from startApp.ts. */
 export async function renderApp({ services, clock }: Pick<TestApp, 'services' | 'clock'>) {

@@ -3,6 +3,8 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { renderApp } from '../../test/renderApp'
 import { startApp } from '../../test/startApp'
 
+const FRAME_MS = 16
+
 function findRow(title: string) {
   return screen.findByRole('switch', { name: new RegExp(`^${title},`) })
 }
@@ -70,7 +72,7 @@ it('overrides auto-reaction from the row’s menu', async () => {
 
   await user.press(await screen.findByRole('radio', { name: 'Never' }))
   await waitFor(() => expect(screen.queryByRole('radio')).toBeNull())
-  await act(() => new Promise(requestAnimationFrame))
+  await act(() => jest.advanceTimersByTime(FRAME_MS))
   await pressButton('Save')
 
   expect(getSaved()[0]?.autoReact).toBe(false)

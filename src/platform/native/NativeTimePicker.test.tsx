@@ -3,7 +3,6 @@ import { fireEvent, render, screen } from '@testing-library/react-native'
 import { NativeTimePicker } from './NativeTimePicker'
 
 jest.mock('react-native-localize', () => ({ uses24HourClock: () => true }))
-jest.useFakeTimers()
 
 // Jest resolves the iOS picker. Android's is a system dialog that takes the same `onConfirm`.
 async function renderPicker() {
