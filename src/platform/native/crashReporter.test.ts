@@ -6,6 +6,9 @@ import { EMITTER_METHODS, mockResolving } from '../../../test/native/nativeModul
 import { PHONE_SYSTEMS, setUpPhone, type PhoneSystem } from '../../../test/native/phone'
 import type * as Adapter from './crashReporter'
 
+// With an empty cache, the first test transforms the whole SDK.
+jest.setTimeout(180_000)
+
 const DSN = 'https://public@sentry.test/1'
 const POST_TEXT = 'MeetMeAtTheHarbour'
 const PHONE_NUMBER = '12025550100'
