@@ -1,11 +1,10 @@
-import { useIsFocused } from '@react-navigation/native'
-import type { ReactElement } from 'react'
+import { useContext, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 
-import { Banner } from '@/components'
+import { Banner, ScreenFocusContext } from '@/components'
 import { MiniPlayer } from '@/screens/player/MiniPlayer'
 import { useServices } from '@/services/ServicesContext'
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme'
@@ -16,7 +15,7 @@ type DockProps = { hasMiniPlayer: boolean }
 export function Dock({ hasMiniPlayer }: DockProps): ReactElement {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
-  const isFocused = useIsFocused()
+  const isFocused = useContext(ScreenFocusContext)
   const hasWriteFailure = useStore(useServices().storageStatus, (status) => status.hasWriteFailure)
 
   return (

@@ -23,7 +23,7 @@ import { VoicesScreen } from '@/screens/VoicesScreen'
 import { AccountServicesContext, useServices } from '@/services/ServicesContext'
 import { useTheme } from '@/theme'
 
-import { StackScreenLayout } from './ScreenLayouts'
+import { FocusLayout, StackScreenLayout } from './ScreenLayouts'
 import { TabNavigator } from './TabNavigator'
 import type { RootStackParamList } from './types'
 
@@ -40,7 +40,11 @@ export function RootNavigator(): ReactElement {
         <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
           {services ? (
             <>
-              <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen
+                name="Tabs"
+                component={TabNavigator}
+                layout={({ children }) => <FocusLayout>{children}</FocusLayout>}
+              />
               <Stack.Group
                 screenLayout={({ children }) => (
                   <StackScreenLayout hasMiniPlayer>{children}</StackScreenLayout>

@@ -7,9 +7,10 @@ import { ScreenFocusContext } from '@/components'
 
 import { Dock } from './Dock'
 
-type TabScreenLayoutProps = { children: ReactNode }
+type FocusLayoutProps = { children: ReactNode }
 
-export function TabScreenLayout({ children }: TabScreenLayoutProps): ReactElement {
+/** Tells its descendants whether the screen has focus. */
+export function FocusLayout({ children }: FocusLayoutProps): ReactElement {
   return <ScreenFocusContext value={useIsFocused()}>{children}</ScreenFocusContext>
 }
 
@@ -21,12 +22,12 @@ export function StackScreenLayout({
 }: StackScreenLayoutProps): ReactElement {
   const insets = useSafeAreaInsets()
   return (
-    <ScreenFocusContext value={useIsFocused()}>
+    <FocusLayout>
       <View style={[styles.layout, { paddingBottom: insets.bottom }]}>
         {children}
         <Dock hasMiniPlayer={hasMiniPlayer} />
       </View>
-    </ScreenFocusContext>
+    </FocusLayout>
   )
 }
 

@@ -8,10 +8,9 @@ import Settings from 'lucide-react-native/icons/settings'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, useWindowDimensions, View, type ViewProps } from 'react-native'
-import { useStore } from 'zustand'
 
 import { AppText, Icon, Touchable } from '@/components'
-import { useAccountServices } from '@/services/ServicesContext'
+import { usePlayerState } from '@/screens/player/usePlayerState'
 import { ChatTheme, createThemedStyles, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/theme'
 
 import { Dock } from './Dock'
@@ -39,9 +38,8 @@ const STACKED_MIN_HEIGHT = 480
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles()
-  const { player } = useAccountServices()
   const isOnPlayer = state.routes[state.index]?.name === 'Player'
-  const chatId = useStore(player.state, ({ post }) => (isOnPlayer && post ? post.chatId : null))
+  const chatId = usePlayerState(({ post }) => (isOnPlayer && post ? post.chatId : null))
 
   function selectTab({ key, name }: { key: string; name: string }): void {
     navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true })

@@ -8,7 +8,7 @@ import { SourcesScreen } from '@/screens/SourcesScreen'
 import { StatsScreen } from '@/screens/StatsScreen'
 import { useAccountServices } from '@/services/ServicesContext'
 
-import { TabScreenLayout } from './ScreenLayouts'
+import { FocusLayout } from './ScreenLayouts'
 import { TabBar } from './TabBar'
 import type { TabParamList } from './types'
 
@@ -20,7 +20,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       initialRouteName={sources.state.getState().hasSaved ? 'Player' : 'Sources'}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabScreenLayout>{children}</TabScreenLayout>}
+      screenLayout={({ children }) => <FocusLayout>{children}</FocusLayout>}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Player" component={PlayerScreen} />

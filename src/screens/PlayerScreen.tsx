@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import RadioTower from 'lucide-react-native/icons/radio-tower'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { useStore } from 'zustand'
 
 import { EmptyState, Screen } from '@/components'
 import { useAccountServices } from '@/services/ServicesContext'
@@ -16,7 +15,9 @@ import { PlayerFrame } from './player/PlayerFrame'
 import { PlayerSkeleton } from './player/PlayerSkeleton'
 import { QueueButton } from './player/QueueButton'
 import { TintBackdrop } from './player/TintBackdrop'
+import { useLastChatId } from './player/useLastChatId'
 import { usePlayerState } from './player/usePlayerState'
+import { useScreenStore } from './shared/useScreenStore'
 
 export function PlayerScreen(): ReactElement {
   const { t } = useTranslation()
@@ -25,10 +26,9 @@ export function PlayerScreen(): ReactElement {
   const post = usePlayerState((state) => state.post)
   // The status changes twice a post, and matters here only while there is none.
   const emptyStatus = usePlayerState((state) => (state.post ? null : state.status))
-  const hasSources = useStore(sources.state, ({ selected }) => selected.length > 0)
-  const isFetching = useStore(sync.state, (state) => !post && state.isFetching)
-  const [lastChatId, setLastChatId] = useState(post?.chatId ?? null)
-  if (post && post.chatId !== lastChatId) setLastChatId(post.chatId)
+  const hasSources = useScreenStore(sources.state, ({ selected }) => selected.length > 0)
+  const isFetching = useScreenStore(sync.state, (state) => !post && state.isFetching)
+  const lastChatId = useLastChatId()
   const { isSideBySide } = usePlayerLayout()
   const title = t('common.tabs.Player')
 

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import Funnel from 'lucide-react-native/icons/funnel'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
-import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react'
+import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
@@ -20,13 +20,14 @@ import {
   Row,
   Screen,
 } from '@/components'
-import { listPlayOrder, type Queue } from '@/features/playback/playOrder'
+import { listPlayOrder } from '@/features/playback/playOrder'
 import { getPostPreview } from '@/features/speech/script/postPreview'
 import { useFormatter } from '@/i18n/useFormatter'
 import { useAccountServices } from '@/services/ServicesContext'
 import { SPACING, useIsLargeText } from '@/theme'
 
 import { useQueue } from './player/useQueue'
+import { useScreenStore } from './shared/useScreenStore'
 import { ChatHeader } from './upNext/ChatHeader'
 import { EmptyQueue } from './upNext/EmptyQueue'
 import { listQueueItems, type QueueItem } from './upNext/listItems'
@@ -35,21 +36,15 @@ import { useQueueActions } from './upNext/useQueueActions'
 import { useQueueSummary } from './upNext/useQueueSummary'
 
 export function UpNextScreen(): ReactElement {
-  // Each finished post moves every row, so the list follows in an interruptible render.
-  return <QueueView queue={useDeferredValue(useQueue())} />
-}
-
-type QueueViewProps = { queue: Queue }
-
-const QueueView = memo(function QueueView({ queue }: QueueViewProps): ReactElement {
   const { t, i18n } = useTranslation()
   const navigation = useNavigation()
   const isLargeText = useIsLargeText()
   const { formatNumber } = useFormatter()
   const { connection, posts, sync } = useAccountServices()
   const { listPostActions } = useQueueActions()
-  const excludedCount = useStore(posts.state, (state) => state.excludedCount)
-  const waitingCounts = useStore(sync.state, (state) => state.waitingCounts)
+  const queue = useQueue()
+  const excludedCount = useScreenStore(posts.state, (state) => state.excludedCount)
+  const waitingCounts = useScreenStore(sync.state, (state) => state.waitingCounts)
   const isOffline = useStore(connection.state, (state) => state.status === 'offline')
   const [expandedChatIds, setExpandedChatIds] = useState<readonly number[]>([])
   const [menuPost, setMenuPost] = useState<Post | null>(null)
@@ -150,7 +145,7 @@ const QueueView = memo(function QueueView({ queue }: QueueViewProps): ReactEleme
       />
     </Screen>
   )
-})
+}
 
 const styles = StyleSheet.create({
   banner: { marginTop: SPACING.sm },

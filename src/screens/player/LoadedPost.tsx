@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
 import type { Post } from '@/api/generated'
@@ -15,8 +15,6 @@ type LoadedPostProps = { post: Post }
 
 export function LoadedPost({ post }: LoadedPostProps): ReactElement {
   const segments = usePlayerState((state) => state.segments)
-  // Laying out the text is the costliest part of a new post, so it gets a task of its own.
-  const textProps = useDeferredValue(useMemo(() => ({ post, segments }), [post, segments]))
 
   return (
     <>
@@ -25,7 +23,7 @@ export function LoadedPost({ post }: LoadedPostProps): ReactElement {
         <PlayerBanners />
       </ScrollView>
       <PostByline post={post} />
-      <PostText key={getPostKey(textProps.post)} {...textProps} />
+      <PostText key={getPostKey(post)} post={post} segments={segments} />
     </>
   )
 }

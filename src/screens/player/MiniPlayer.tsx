@@ -18,13 +18,41 @@ import { PlayGlyph } from './PlayGlyph'
 import { usePlayerState } from './usePlayerState'
 import { usePlayControl, useTransportAction } from './useTransport'
 
+function MiniPlayButton(): ReactElement {
+  const styles = useStyles()
+  const control = usePlayControl()
+  return (
+    <Touchable
+      role="button"
+      label={control.label}
+      actions={control.actions}
+      onPress={control.onPress}
+      style={styles.playButton}
+    >
+      <PlayGlyph control={control} color="text" size={24} />
+    </Touchable>
+  )
+}
+
+function PostProgress(): ReactElement {
+  const styles = useStyles()
+  const progress = usePlayerState(getPostProgress)
+  return (
+    <ProgressBar
+      label={null}
+      progress={progress}
+      height={2}
+      trackColor="transparent"
+      style={styles.progress}
+    />
+  )
+}
+
 function MiniPlayerCard({ post }: { post: Post }): ReactElement {
   const { t, i18n } = useTranslation()
   const styles = useStyles()
   const navigation = useNavigation()
   const title = getChatTitle(useAccountServices().sources, post)
-  const progress = usePlayerState(getPostProgress)
-  const control = usePlayControl()
   const getAction = useTransportAction()
   const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE }
 
@@ -47,23 +75,9 @@ function MiniPlayerCard({ post }: { post: Post }): ReactElement {
             </AppText>
           </View>
         </Touchable>
-        <Touchable
-          role="button"
-          label={control.label}
-          actions={control.actions}
-          onPress={control.onPress}
-          style={styles.playButton}
-        >
-          <PlayGlyph control={control} color="text" size={24} />
-        </Touchable>
+        <MiniPlayButton />
         <IconButton {...getAction('next')} icon={SkipForward} isIconFilled />
-        <ProgressBar
-          label={null}
-          progress={progress}
-          height={2}
-          trackColor="transparent"
-          style={styles.progress}
-        />
+        <PostProgress />
       </View>
     </View>
   )

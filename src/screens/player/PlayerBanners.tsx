@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { Banner } from '@/components'
+import { useScreenStore } from '@/screens/shared/useScreenStore'
 import { VoiceFallbackBanner } from '@/screens/voices/VoiceFallbackBanner'
 import { useAccountServices, useServices } from '@/services/ServicesContext'
 import { SPACING } from '@/theme'
@@ -18,7 +19,7 @@ function ConnectionBanner(): ReactElement | null {
   const { t } = useTranslation()
   const { connection, posts, sync } = useAccountServices()
   const isOffline = useStore(connection.state, ({ status }) => status === 'offline')
-  const count = useStore(posts.state, (state) => state.queuedCount)
+  const count = useScreenStore(posts.state, (state) => (isOffline ? state.queuedCount : 0))
   const errorCode = useStore(sync.state, (state) => state.errorCode)
   if (!isOffline) {
     const messageKey = errorCode === 'floodWait' ? 'player.fetchDelayed' : 'player.fetchFailed'

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Text } from 'react-native'
-import { useStore } from 'zustand'
 
 import { AppText } from '@/components'
 import { shortenLinks } from '@/features/speech/text/links'
 import type { TextRange } from '@/features/speech/types'
+import { useScreenStore } from '@/screens/shared/useScreenStore'
 import { useAccountServices } from '@/services/ServicesContext'
 import { createThemedStyles, SPACING } from '@/theme'
 
@@ -24,7 +24,7 @@ type SpokenSentenceProps = { text: string; span: TextRange }
 /** The only subscriber to the spoken word, so that a word renders nothing else again. */
 function SpokenSentence({ text, span }: SpokenSentenceProps): ReactElement {
   const styles = useStyles()
-  const word = useStore(useAccountServices().player.word, (state) => state.range)
+  const word = useScreenStore(useAccountServices().player.word, (state) => state.range)
   const clampToSpan = (offset = 0): number => Math.min(span.end, Math.max(span.start, offset))
   const wordStart = clampToSpan(word?.start)
   const wordEnd = clampToSpan(word?.end)

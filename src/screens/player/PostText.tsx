@@ -5,13 +5,13 @@ import TextAlignStart from 'lucide-react-native/icons/text-align-start'
 import { memo, useCallback, useMemo, useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { useStore } from 'zustand'
 
 import type { Post } from '@/api/generated'
 import { Chip } from '@/components'
 import { isSamePost } from '@/features/playback/position'
 import { isHeadline } from '@/features/playback/types'
 import type { Segment } from '@/features/speech/types'
+import { useScreenStore } from '@/screens/shared/useScreenStore'
 import { useAccountServices } from '@/services/ServicesContext'
 import { FLOATING_SHADOW, SPACING, useIsLargeText } from '@/theme'
 
@@ -36,12 +36,15 @@ export const PostText = memo(function PostText({ post, segments }: PostTextProps
   const isLargeText = useIsLargeText()
   const { player, posts } = useAccountServices()
   const isHeadlineOnly = usePlayerState(isHeadline)
-  const isLastOfChat = useStore(posts.state, ({ queues }) =>
+  const isLastOfChat = useScreenStore(posts.state, ({ queues }) =>
     isSamePost(queues.get(post.chatId)?.at(-1) ?? null, post)
   )
   const [showsSpoilers, setShowsSpoilers] = useState(false)
   const [viewportY, setViewportY] = useState(0)
-  const text = showsSpoilers ? post.text : maskSpoilers(post)
+  const text = useMemo(
+    () => (showsSpoilers ? post.text : maskSpoilers(post)),
+    [post, showsSpoilers]
+  )
   const blocks = useMemo(() => buildTextBlocks(post.text, segments), [post.text, segments])
   const viewportRef = useRef<View>(null)
   const listRef = useRef<FlashListRef<TextBlock>>(null)

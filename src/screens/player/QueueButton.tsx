@@ -3,10 +3,10 @@ import ListMusic from 'lucide-react-native/icons/list-music'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { StyleProp, ViewStyle } from 'react-native'
-import { useStore } from 'zustand'
 
 import { Chip } from '@/components'
 import { useFormatter } from '@/i18n/useFormatter'
+import { useScreenStore } from '@/screens/shared/useScreenStore'
 import { useAccountServices } from '@/services/ServicesContext'
 
 type QueueButtonProps = { style?: StyleProp<ViewStyle> }
@@ -15,7 +15,7 @@ export function QueueButton({ style }: QueueButtonProps): ReactElement {
   const { t } = useTranslation()
   const { formatNumber } = useFormatter()
   const navigation = useNavigation()
-  const count = useStore(useAccountServices().posts.state, (state) => state.queuedCount)
+  const count = useScreenStore(useAccountServices().posts.state, (state) => state.queuedCount)
 
   return (
     <Chip

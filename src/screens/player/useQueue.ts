@@ -1,15 +1,15 @@
 import { useMemo } from 'react'
-import { useStore } from 'zustand'
 
 import { countPostsInFirstChat, type Queue } from '@/features/playback/playOrder'
+import { useScreenStore } from '@/screens/shared/useScreenStore'
 import { useAccountServices } from '@/services/ServicesContext'
 
 import { usePlayerState } from './usePlayerState'
 
 export function useQueue(): Queue {
   const { sources, posts } = useAccountServices()
-  const selected = useStore(sources.state, (state) => state.selected)
-  const queues = useStore(posts.state, (state) => state.queues)
+  const selected = useScreenStore(sources.state, (state) => state.selected)
+  const queues = useScreenStore(posts.state, (state) => state.queues)
   const anchor = usePlayerState((state) => state.anchor)
   return useMemo(() => ({ selected, queues, anchor }), [anchor, queues, selected])
 }

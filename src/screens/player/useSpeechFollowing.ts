@@ -1,8 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list'
-import { useCallback, useEffect, useRef, useState, type RefObject } from 'react'
+import { useCallback, useContext, useEffect, useRef, useState, type RefObject } from 'react'
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 
+import { ScreenFocusContext } from '@/components'
 import { useAccountServices } from '@/services/ServicesContext'
 
 import { findDisplayedSegmentIndex, type TextBlock } from './textBlocks'
@@ -43,6 +44,7 @@ export function useSpeechFollowing(
   blocks: readonly TextBlock[]
 ): SpeechFollowing {
   const { player } = useAccountServices()
+  const isFocused = useContext(ScreenFocusContext)
   const isMotionReduced = useReducedMotion()
   const [isFollowing, setIsFollowing] = useState(true)
   const [isScrolled, setIsScrolled] = useState(false)
@@ -50,7 +52,7 @@ export function useSpeechFollowing(
 
   const followSpeech = useCallback(() => {
     const list = listRef.current
-    if (!list || !isFollowing || blocks.length === 0) return
+    if (!list || !isFocused || !isFollowing || blocks.length === 0) return
     const { segments, segmentIndex } = player.state.getState()
     const sentence = segments[findDisplayedSegmentIndex(segments, segmentIndex)]?.range
     const word = player.word.getState().range
@@ -62,7 +64,7 @@ export function useSpeechFollowing(
     const offset = Math.max(0, textY - viewportHeight * FOLLOW_LINE_SHARE)
     scrollRef.current.targetOffset = offset
     list.scrollToOffset({ offset, animated: !isMotionReduced })
-  }, [blocks, isFollowing, isMotionReduced, listRef, player])
+  }, [blocks, isFocused, isFollowing, isMotionReduced, listRef, player])
 
   useEffect(() => {
     followSpeech()

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
 
 import type { Action } from '@/components'
 import { isHeadline } from '@/features/playback/types'
@@ -37,7 +38,8 @@ export interface PlayControl extends Action {
 
 export function usePlayControl(): PlayControl {
   const getAction = useTransportAction()
-  const status = usePlayerState((state) => state.status)
+  // `isPlaying` depends on the order of the statuses, so none may be skipped.
+  const status = useStore(useAccountServices().player.state, (state) => state.status)
   const isHeadlineOnly = usePlayerState(isHeadline)
   const [isPlaying, setIsPlaying] = useState(status === 'playing')
   const [isLoading, setIsLoading] = useState(false)

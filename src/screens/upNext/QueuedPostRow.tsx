@@ -1,15 +1,15 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useStore } from 'zustand'
 
 import type { Post } from '@/api/generated'
 import { CardItem, Icon, Row } from '@/components'
-import { getPostKey } from '@/features/posts/types'
+import { isSamePost } from '@/features/playback/position'
 import { getPostPreview } from '@/features/speech/script/postPreview'
 import { useFormatter } from '@/i18n/useFormatter'
 import { useAccountServices } from '@/services/ServicesContext'
 
+import { usePlayerState } from '../player/usePlayerState'
 import { useQueueActions } from './useQueueActions'
 
 type QueuedPostRowProps = {
@@ -29,10 +29,7 @@ export const QueuedPostRow = memo(function QueuedPostRow({
   const { formatDayAndTime, formatTimer, formatSpokenTimer } = useFormatter()
   const { player, estimatePlayTimeSec } = useAccountServices()
   const { listPostActions } = useQueueActions()
-  const isLoaded = useStore(
-    player.state,
-    (state) => state.post !== null && getPostKey(state.post) === getPostKey(post)
-  )
+  const isLoaded = usePlayerState((state) => isSamePost(state.post, post))
   const preview = getPostPreview(post, i18n.language)
   const sentAt = formatDayAndTime(Date.parse(post.sentAt))
   const durationSec = estimatePlayTimeSec([post])
