@@ -39,6 +39,7 @@ export function createPreviewPlatform(options: PreviewOptions): PreviewPlatform 
     setTimer: (callback, delayMs) => clock.setTimer(callback, delayMs / (speechSpeed ?? 1)),
   }
   const silentSpeech = createPacedSpeech(speechClock)
+  const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions()
 
   return {
     config: { version, defaultServerUrl: serverUrl, requiresTls: false },
@@ -49,8 +50,7 @@ export function createPreviewPlatform(options: PreviewOptions): PreviewPlatform 
     deviceLocale: {
       getLanguageTags: () => [...navigator.languages],
       getCountryCode: () => navigator.language.match(/-([A-Z]{2})\b/)?.[1] ?? 'US',
-      uses24HourClock: () =>
-        !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12,
+      uses24HourClock: () => !hour12,
     },
     deviceSpeech: speechSpeed ? silentSpeech : createBrowserSpeech(silentSpeech),
     fileStore: createBrowserFileStore(),
