@@ -18,6 +18,7 @@ export interface HistoryFilter {
 }
 
 export interface HistoryFeedState {
+  filter: HistoryFilter
   /** Newest first. */
   entries: readonly HistoryEntry[]
   status: 'idle' | 'loading' | 'failed' | 'complete'
@@ -43,7 +44,7 @@ function createMatcher({ query, chatId }: HistoryFilter): (entry: HistoryEntry) 
 
 export function openHistoryFeed(log: EntryLog, clock: Clock, filter: HistoryFilter): HistoryFeed {
   const isMatch = createMatcher(filter)
-  const state = createStore<HistoryFeedState>(() => ({ entries: [], status: 'idle' }))
+  const state = createStore<HistoryFeedState>(() => ({ filter, entries: [], status: 'idle' }))
   /** An entry added after opening also appears in the first page that is read. */
   const addedIds = new Set<string>()
   let nextPageIndex = log.getLastPageIndex()

@@ -17,7 +17,11 @@ export function useHistoryFeed({ query, chatId }: HistoryFilter): HistoryFeedRes
   const { history } = useAccountServices()
   const navigation = useNavigation()
   const feedRef = useRef<HistoryFeed>(null)
-  const [state, setState] = useState<HistoryFeedState>({ entries: [], status: 'loading' })
+  const [state, setState] = useState<HistoryFeedState>({
+    filter: { query, chatId },
+    entries: [],
+    status: 'loading',
+  })
 
   useFocusEffect(
     useCallback(() => {

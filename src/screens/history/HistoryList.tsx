@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
 import SearchX from 'lucide-react-native/icons/search-x'
-import { useMemo, useState, type ReactElement } from 'react'
+import { useCallback, useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
@@ -15,6 +15,7 @@ import {
 import { useHistoryFeed } from '@/features/history/useHistoryFeed'
 import { SPACING } from '@/theme'
 
+import { useIncrementalCount } from '../shared/useIncrementalCount'
 import { ChatFilter } from './ChatFilter'
 import { DayHeader } from './DayHeader'
 import { groupByDay, type HistoryItem } from './groupByDay'
@@ -24,33 +25,39 @@ export function HistoryList(): ReactElement {
   const { t } = useTranslation()
   const [query, setQuery] = useState('')
   const [chatId, setChatId] = useState<number | null>(null)
-  const { entries, status, loadMore } = useHistoryFeed({ query, chatId })
+  const { filter, entries, status, loadMore } = useHistoryFeed({ query, chatId })
   const items = useMemo(() => groupByDay(entries), [entries])
-  const isFiltered = query.trim() !== '' || chatId !== null
+  const rowKeys = useMemo(() => items.map((item) => item.key), [items])
+  const rowCount = useIncrementalCount(rowKeys, filter)
+  const renderedItems = useMemo(() => items.slice(0, rowCount), [items, rowCount])
+  const isFiltered = filter.query.trim() !== '' || filter.chatId !== null
 
   function clearFilters(): void {
     setQuery('')
     setChatId(null)
   }
 
-  function renderItem({ item }: { item: HistoryItem }): ReactElement {
-    if (item.type === 'day') {
-      return <DayHeader dateKey={item.dateKey} revision={item.key} hasTotal={!isFiltered} />
-    }
-    return (
-      <CardItem isFirst={item.isFirst} isLast={item.isLast}>
-        <HistoryRow entry={item.entry} />
-      </CardItem>
-    )
-  }
+  const renderItem = useCallback(
+    ({ item }: { item: HistoryItem }): ReactElement => {
+      if (item.type === 'day') {
+        return <DayHeader dateKey={item.dateKey} revision={item.key} hasTotal={!isFiltered} />
+      }
+      return (
+        <CardItem isFirst={item.isFirst} isLast={item.isLast}>
+          <HistoryRow entry={item.entry} />
+        </CardItem>
+      )
+    },
+    [isFiltered]
+  )
 
   return (
     <FlashList
-      data={items}
+      data={renderedItems}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      onEndReached={status === 'idle' ? loadMore : undefined}
+      onEndReached={status === 'idle' && rowCount === items.length ? loadMore : undefined}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -3,16 +3,16 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import type { AnimatedRef } from 'react-native-reanimated'
-import Sortable from 'react-native-sortables'
 
 import { LIST_CONTENT_STYLE, SearchField, SectionHeader } from '@/components'
-import { reorderGroup, type SelectionDraft } from '@/features/sources/selectionDraft'
-import { useServices } from '@/services/ServicesContext'
-import { MIN_TARGET_SIZE, SPACING } from '@/theme'
+import type { SelectionDraft } from '@/features/sources/selectionDraft'
+import { SPACING } from '@/theme'
 import { foldText } from '@/utils/foldText'
 
-import { buildListItems, type ListItem, type RowItem } from './listItems'
+import { useIncrementalCount } from '../shared/useIncrementalCount'
+import { buildListItems, getItemKey, type ListItem, type ListItems } from './listItems'
 import { ListingBanners, NoMatches } from './ListingStates'
+import { PlayOrder } from './PlayOrder'
 import { SourceRow } from './SourceRow'
 import type { Listing } from './useListing'
 import type { SelectionEditor } from './useSelectionEditor'
@@ -30,7 +30,6 @@ export function SourceList(props: SourceListProps): ReactElement {
   const { listing, draft, editor, query, onChangeQuery, listRef } = props
   const { sources } = listing
   const { t } = useTranslation()
-  const { haptics } = useServices().platform
   const [isRefreshing, setIsRefreshing] = useState(false)
   const foldedQuery = foldText(query)
   const isSearching = foldedQuery !== ''
@@ -38,17 +37,13 @@ export function SourceList(props: SourceListProps): ReactElement {
     () => (isSearching ? sources.map(({ title }) => foldText(title)) : null),
     [isSearching, sources]
   )
-  const { draggableRows, items } = useMemo(() => {
+  const allRows = useMemo(() => {
     const matches =
       foldedTitles && sources.filter((_, index) => foldedTitles[index]?.includes(foldedQuery))
     return buildListItems(sources, matches, draft)
   }, [draft, foldedQuery, foldedTitles, sources])
+  const { draggableRows, items } = useIncrementalRows(allRows, foldedQuery)
   const hasPlayOrder = draggableRows.length > 0
-
-  const renderDraggableRow = useCallback(
-    ({ item }: { item: RowItem }) => <SourceRow {...item} isDraggable actions={editor} />,
-    [editor]
-  )
 
   const renderItem = useCallback(
     ({ item }: { item: ListItem }) =>
@@ -59,11 +54,6 @@ export function SourceList(props: SourceListProps): ReactElement {
       ),
     [editor, hasPlayOrder, t]
   )
-
-  function applyDrag({ data }: { data: RowItem[] }): void {
-    const chatIds = data.map(({ source }) => source.chatId)
-    editor.updateDraft((current) => reorderGroup(current, chatIds))
-  }
 
   function refresh(): void {
     setIsRefreshing(true)
@@ -88,36 +78,32 @@ export function SourceList(props: SourceListProps): ReactElement {
         <View style={[styles.header, isSearching && styles.searchHeader]}>
           <SearchField label={t('sources.search')} value={query} onChangeText={onChangeQuery} />
           <ListingBanners listing={listing} />
-          {hasPlayOrder && (
-            <>
-              <SectionHeader title={t('sources.playOrder', { total: draft.selectedIds.length })} />
-              <Sortable.Grid
-                data={draggableRows}
-                renderItem={renderDraggableRow}
-                keyExtractor={getItemKey}
-                customHandle
-                dragActivationDelay={0}
-                dragActivationFailOffset={MIN_TARGET_SIZE}
-                overDrag="vertical"
-                activeItemScale={1.02}
-                inactiveItemOpacity={1}
-                itemEntering={null}
-                itemExiting={null}
-                scrollableRef={listRef}
-                onDragStart={() => haptics.trigger('reorder')}
-                onOrderChange={() => haptics.trigger('reorder')}
-                onDragEnd={applyDrag}
-              />
-            </>
-          )}
+          <PlayOrder
+            rows={draggableRows}
+            selectedCount={draft.selectedIds.length}
+            editor={editor}
+            listRef={listRef}
+          />
         </View>
       }
     />
   )
 }
 
-function getItemKey(item: ListItem): string {
-  return typeof item === 'string' ? item : String(item.source.chatId)
+/** The draggable rows come first, so that the list fills from the top and no row moves. */
+function useIncrementalRows({ draggableRows, items }: ListItems, query: string): ListItems {
+  const rowKeys = useMemo(
+    () => [...draggableRows.map((row) => `draggable:${getItemKey(row)}`), ...items.map(getItemKey)],
+    [draggableRows, items]
+  )
+  const rowCount = useIncrementalCount(rowKeys, query)
+  return useMemo(
+    () => ({
+      draggableRows: draggableRows.slice(0, rowCount),
+      items: items.slice(0, Math.max(0, rowCount - draggableRows.length)),
+    }),
+    [draggableRows, items, rowCount]
+  )
 }
 
 const styles = StyleSheet.create({

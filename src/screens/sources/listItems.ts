@@ -16,6 +16,10 @@ export interface ListItems {
   items: ListItem[]
 }
 
+export function getItemKey(item: ListItem): string {
+  return typeof item === 'string' ? item : String(item.source.chatId)
+}
+
 /** `matches` is null while there is no search. */
 export function buildListItems(
   sources: readonly Source[],
