@@ -1,7 +1,8 @@
 import { MINUTE_MS, SECOND_MS } from '@/utils/duration'
 
-import { createEnvironment, startSync, WORLD_BRIEFING } from '../../test/startSync'
+import { createEnvironment, HARBOUR_LOG, startSync, WORLD_BRIEFING } from '../../test/startSync'
 import { PING_INTERVAL_MS } from './connection'
+import { MAX_PART_POST_COUNT } from './splitPage'
 import { SILENCE_TIMEOUT_MS } from './stream'
 
 describe('requests', () => {
@@ -69,6 +70,55 @@ describe('requests', () => {
     expect(listRequests('ping').length).toBeLessThanOrEqual(30)
 
     await expect(clock.waitFor(Promise.all(pings))).resolves.toHaveLength(70)
+  })
+})
+
+describe('a large page', () => {
+  const BACKLOG = { accountName: 'backlog', cacheLimit: 100 }
+
+  it('is stored in parts, each in one write with its cursor', async () => {
+    const { platform, select } = await startSync(BACKLOG)
+    const setMany = jest.spyOn(platform.keyValueStore, 'setMany')
+
+    await select([HARBOUR_LOG])
+
+    const writes = setMany.mock.calls.flatMap(([entries]) => {
+      const postCount = Object.keys(entries).filter((key) => key.includes('/post:')).length
+      const position = entries[`account/cursor:${HARBOUR_LOG}`] ?? '{}'
+      return postCount > 0 ? [{ postCount, ...(JSON.parse(position) as object) }] : []
+    })
+    expect(writes).toMatchObject(
+      Array.from({ length: 100 / MAX_PART_POST_COUNT }, (_, index) => ({
+        postCount: MAX_PART_POST_COUNT,
+        cursor: (index + 1) * MAX_PART_POST_COUNT,
+      }))
+    )
+  })
+
+  it('is stored before a deletion that follows it', async () => {
+    const { account, connection, getQueue, select } = await startSync(BACKLOG)
+    const unsubscribe = connection.pushes.subscribe(({ type }) => {
+      if (type !== 'post.batch') return
+      unsubscribe()
+      account.getChat(HARBOUR_LOG).delete([99])
+    })
+
+    await select([HARBOUR_LOG])
+
+    expect(getQueue(HARBOUR_LOG).slice(97, 99)).toEqual([98, 100])
+  })
+
+  it('is completed after the connection fails between two parts', async () => {
+    const { clock, connection, getQueue, select, server } = await startSync(BACKLOG)
+    const unsubscribe = connection.pushes.subscribe(() => server.setOnline(false))
+    await select([HARBOUR_LOG])
+    expect(getQueue(HARBOUR_LOG)).toHaveLength(MAX_PART_POST_COUNT)
+
+    unsubscribe()
+    server.setOnline(true)
+    await clock.advance(MINUTE_MS)
+
+    expect(getQueue(HARBOUR_LOG)).toEqual(Array.from({ length: 100 }, (_, index) => index + 1))
   })
 })
 

@@ -1,11 +1,13 @@
 import type { CancelTimer } from '@/platform/clock'
 import type { Platform } from '@/platform/platform'
+import { createCallbackQueue } from '@/utils/callbackQueue'
 import { SECOND_MS } from '@/utils/duration'
 
 import { ApiError, createRefusalError } from './ApiError'
 import { REPLY_TYPES, type PushFrame, type RequestFrame, type SendRequest } from './frames'
 import type { ServerFrame } from './generated'
 import { zServerFrame } from './generated/zod.gen'
+import { splitPage } from './splitPage'
 
 export const SILENCE_TIMEOUT_MS = 10 * SECOND_MS
 // Both stay below the server's limits, which are 32 requests and 30 frames a second.
@@ -39,6 +41,8 @@ export function openStream(
 ): Stream {
   const unsentRequests: PendingRequest[] = []
   const sentRequests = new Map<number, PendingRequest>()
+  /** Keeps the socket's events in order while a page is delivered in parts. */
+  const inbox = createCallbackQueue(clock)
   let nextRequestId = 1
   let recentRequestCount = 0
   let isOpen = false
@@ -53,13 +57,22 @@ export function openStream(
     },
     onMessage(text) {
       const frame = closeError ? null : parseFrame(text)
-      if (frame) handleFrame(frame)
+      if (frame) receiveFrame(frame)
     },
-    onClose: () => fail(new ApiError('network')),
+    onClose: () => inbox.run(() => fail(new ApiError('network'))),
   })
 
+  /** The frame that ends the silence can be waiting in the inbox, so the timeout queues behind it. */
   function startSilenceTimeout(): CancelTimer {
-    return clock.setTimer(() => fail(new ApiError('timeout')), SILENCE_TIMEOUT_MS)
+    let isCancelled = false
+    function failUnlessCancelled(): void {
+      if (!isCancelled) fail(new ApiError('timeout'))
+    }
+    const cancelTimer = clock.setTimer(() => inbox.run(failUnlessCancelled), SILENCE_TIMEOUT_MS)
+    return () => {
+      isCancelled = true
+      cancelTimer()
+    }
   }
 
   function restartTimeout(request: PendingRequest | undefined): void {
@@ -98,6 +111,14 @@ export function openStream(
     }
   }
 
+  /** Storing a full page in one task would stall playback and the interface. */
+  function receiveFrame(frame: ServerFrame): void {
+    const isPage = frame.type === 'post.batch' || frame.type === 'post.new'
+    const parts = isPage ? splitPage(frame) : [frame]
+    if (parts.length === 1) return inbox.run(() => handleFrame(frame))
+    for (const part of parts) inbox.defer(() => handleFrame(part))
+  }
+
   function handleFrame(frame: ServerFrame): void {
     if (!('id' in frame)) return listener.onPush?.(frame)
     if (frame.type === 'progress') return restartTimeout(sentRequests.get(frame.id))
@@ -125,6 +146,7 @@ export function openStream(
     closeError = error
     isOpen = false
     cancelOpenTimeout()
+    inbox.clear()
     socket.close()
     for (const request of [...sentRequests.values(), ...unsentRequests]) {
       request.cancelTimeout?.()

@@ -139,3 +139,20 @@ test('notifies of a batch that a small cache has no room for', async () => {
   await publishPosts(30)
   expect(platform.notifier.deliveredNotifications).toHaveLength(1)
 })
+
+test('the notification counts all the posts of a fetch', async () => {
+  const { clock, platform, server, services, signIn, selectSources } = await startApp()
+  services.modeSettings.setState({ mode: 'batch', batchSize: 10 })
+  await signIn()
+  await selectSources(['Tech Daily'])
+  server.setOnline(false)
+  const chat = server.getAccount().getChat(TECH_DAILY)
+  for (let index = 0; index < 50; index++) chat.publish({ text: 'News.' })
+
+  server.setOnline(true)
+  await clock.advance(MINUTE_MS)
+
+  expect(platform.notifier.deliveredNotifications).toMatchObject([
+    { body: '56 posts are waiting for you.' },
+  ])
+})

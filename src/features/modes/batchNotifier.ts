@@ -87,7 +87,8 @@ export async function createBatchNotifier(
     if (mode !== 'batch' || postCount < batchSize) setPhase('gathering')
     else if (isSpeechActive(player.state.getState().status)) setPhase('dismissed')
     else if (hasNewPosts && batch.getState().phase === 'gathering') setPhase('due')
-    if (batch.getState().phase === 'due') enqueue(showIfDue)
+    // A fetch stores its posts in parts, and the notification counts them all.
+    if (batch.getState().phase === 'due' && !sync.state.getState().isFetching) enqueue(showIfDue)
   }
 
   function rescheduleIfQuietHoursChanged(): void {
@@ -117,5 +118,11 @@ export async function createBatchNotifier(
   onClose(() => setPhase('gathering'))
   evaluateBatch(false)
 
-  return { flush: () => runTask(() => Promise.resolve()) }
+  return {
+    flush() {
+      // A background fetch can reach its time limit while it is still fetching.
+      if (sync.state.getState().isFetching) enqueue(showIfDue)
+      return runTask(() => Promise.resolve())
+    },
+  }
 }

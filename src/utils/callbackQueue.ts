@@ -1,0 +1,35 @@
+import type { Clock } from '@/platform/clock'
+
+/** Runs callbacks in order, and spreads deferred ones over tasks, so that no task is long. */
+export interface CallbackQueue {
+  /** Calls `callback` at once, unless earlier ones are waiting. */
+  run(callback: () => void): void
+  /** Calls `callback` in a later task of its own. */
+  defer(callback: () => void): void
+  /** Calls the waiting callbacks now. */
+  flush(): void
+  /** Drops the waiting callbacks. */
+  clear(): void
+}
+
+export function createCallbackQueue(clock: Clock): CallbackQueue {
+  const callbacks: (() => void)[] = []
+
+  function runNextCallback(): void {
+    const callback = callbacks.shift()
+    if (callbacks.length > 0) clock.setTimer(runNextCallback, 0)
+    callback?.()
+  }
+
+  function defer(callback: () => void): void {
+    if (callbacks.length === 0) clock.setTimer(runNextCallback, 0)
+    callbacks.push(callback)
+  }
+
+  return {
+    defer,
+    run: (callback) => (callbacks.length > 0 ? defer(callback) : callback()),
+    flush: () => callbacks.splice(0).forEach((callback) => callback()),
+    clear: () => void callbacks.splice(0),
+  }
+}
