@@ -85,6 +85,80 @@ describe('skipBacklog', () => {
   })
 })
 
+describe('skipBacklog with a long queue', () => {
+  const LONG_QUEUE = { ...BACKLOG, cacheLimit: 500 }
+
+  it('spreads the work over several tasks', async () => {
+    const { clock, getQueue, sync } = await startSync(LONG_QUEUE)
+
+    sync.skipBacklog(HARBOUR_LOG)
+    expect(getQueue(HARBOUR_LOG)).toHaveLength(400)
+    await clock.advance(0)
+    expect(getQueue(HARBOUR_LOG)).toEqual([])
+  })
+
+  it('is undone although it has not finished', async () => {
+    const { clock, getQueue, sync } = await startSync(LONG_QUEUE)
+    const queue = getQueue(HARBOUR_LOG)
+
+    sync.skipBacklog(HARBOUR_LOG).undo()
+    await clock.advance(0)
+
+    expect(getQueue(HARBOUR_LOG)).toEqual(queue)
+  })
+
+  it('also skips the posts that an unfinished undo is restoring', async () => {
+    const { clock, getQueue, sync } = await startSync(LONG_QUEUE)
+    sync.skipBacklog(HARBOUR_LOG).undo()
+
+    sync.skipBacklog(HARBOUR_LOG)
+    await clock.advance(0)
+
+    expect(getQueue(HARBOUR_LOG)).toEqual([])
+  })
+})
+
+describe('undoing skipBacklog', () => {
+  it('does not restore a post that was deleted meanwhile, even offline', async () => {
+    const { account, clock, getQueue, server, sync } = await startSync({ chatIds: [TECH_DAILY] })
+    const { undo } = sync.skipBacklog(TECH_DAILY)
+    account.getChat(TECH_DAILY).delete([203])
+    await clock.advance(0)
+    server.setOnline(false)
+
+    undo()
+
+    expect(getQueue(TECH_DAILY)).toEqual([201, 202, 204, 205, 206])
+  })
+
+  it('removes a post that was deleted while the phone was offline', async () => {
+    const { account, clock, getQueue, server, sync } = await startSync({ chatIds: [TECH_DAILY] })
+    server.setOnline(false)
+    const { undo } = sync.skipBacklog(TECH_DAILY)
+    account.getChat(TECH_DAILY).delete([203])
+    server.setOnline(true)
+    await clock.advance(0)
+
+    undo()
+    await clock.advance(0)
+
+    expect(getQueue(TECH_DAILY)).toEqual([201, 202, 204, 205, 206])
+  })
+
+  it('does not restore a post that expired meanwhile', async () => {
+    const { account, clock, getQueue, sync } = await startSync({ chatIds: [TECH_DAILY] })
+    const expiresAt = new Date(clock.getTimeMs() + UNDO_WINDOW_MS / 3).toISOString()
+    account.getChat(TECH_DAILY).publish({ text: 'The door code is 4711.', expiresAt })
+    await clock.advance(0)
+    const { undo } = sync.skipBacklog(TECH_DAILY)
+    await clock.advance(UNDO_WINDOW_MS / 2)
+
+    undo()
+
+    expect(getQueue(TECH_DAILY)).toEqual([201, 202, 203, 204, 205, 206])
+  })
+})
+
 describe('skipPostsBefore', () => {
   it('starts a source at the given time without fetching older posts', async () => {
     const { clock, getQueue, listRequests, select, sync } = await startSync({

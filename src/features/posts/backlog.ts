@@ -1,59 +1,113 @@
 import type { ReadMarkers } from '@/features/reactions/readMarkers'
+import type { CallbackQueue } from '@/utils/callbackQueue'
 import { SECOND_MS } from '@/utils/duration'
 
 import { getDemand } from './demand'
+import type { EditTracker } from './editTracker'
+import { isExpired } from './expiry'
 import type { Fetcher } from './fetcher'
 import { rewindCursor } from './rewind'
 import type { SyncContext } from './syncContext'
-import { getPostKey, type BacklogSkip } from './types'
+import { getPostKey, isUnplayed, type BacklogSkip, type CachedMessage } from './types'
 
 /** Marking posts as read in Telegram is irreversible, so it waits for a possible undo. */
 export const UNDO_WINDOW_MS = 30 * SECOND_MS
+const SKIPPED_POSTS_PER_STEP = 100
+/** A restored post passes through the reading rules again. */
+const RESTORED_POSTS_PER_STEP = 20
 
-type BacklogContext = SyncContext & { fetcher: Fetcher; readMarkers: ReadMarkers }
+type BacklogContext = SyncContext & {
+  edits: EditTracker
+  fetcher: Fetcher
+  readMarkers: ReadMarkers
+  /** The unfinished steps of earlier skips and undos. */
+  steps: CallbackQueue
+}
+
+/** Returns a list that gains the ids of the chat's messages that are deleted in the undo window. */
+function trackDeletions({ connection, platform }: SyncContext, chatId: number): readonly number[] {
+  const deletedIds: number[] = []
+  const unsubscribe = connection.pushes.subscribe((frame) => {
+    if (frame.type === 'post.deleted' && frame.chatId === chatId)
+      deletedIds.push(...frame.messageIds)
+  })
+  platform.clock.setTimer(unsubscribe, UNDO_WINDOW_MS)
+  return deletedIds
+}
+
+/** Applies `changePosts` to the first `stepSize` posts at once, and to the rest in later tasks. */
+function changeInSteps(
+  { posts, steps }: BacklogContext,
+  changedPosts: readonly CachedMessage[],
+  stepSize: number,
+  changePosts: (stepPosts: readonly CachedMessage[]) => void
+): void {
+  for (let start = 0; start < changedPosts.length; start += stepSize) {
+    const runStep = (): void =>
+      posts.batch(() => changePosts(changedPosts.slice(start, start + stepSize)))
+    if (start === 0) steps.run(runStep)
+    else steps.defer(runStep)
+  }
+}
 
 export function skipBacklog(context: BacklogContext, chatId: number): BacklogSkip {
-  const { cursors, fetcher, posts, readMarkers, sources } = context
+  const { cursors, edits, fetcher, platform, posts, readMarkers, sources, steps } = context
+  steps.flush()
   const source = sources.get(chatId)
   const waitingCount = source ? getDemand(context, source).waitingCount : 0
   const { cursor, topMessageId } = cursors.get(chatId)
   const queue = posts.state.getState().queues.get(chatId) ?? []
   const queuedPosts = queue.filter(({ status }) => status === 'queued')
-  // A duplicate would return to the queue when its original is skipped, so it is skipped first.
   const queuedKeys = new Set<string | null>(queuedPosts.map(getPostKey))
   const duplicates = posts
     .listByChat(chatId)
     .filter(({ status, originalKey }) => status === 'excluded' && queuedKeys.has(originalKey))
   const skippedPosts = [...queuedPosts, ...duplicates]
+  const deletedIds = trackDeletions(context, chatId)
 
-  readMarkers.postpone(chatId, UNDO_WINDOW_MS)
-  posts.batch(() => {
-    cursors.update(chatId, { cursor: Math.max(cursor, topMessageId) })
-    for (const post of [...duplicates, ...queuedPosts]) {
-      posts.update(getPostKey(post), {
-        status: 'skipped',
-        exclusionReason: null,
-        originalKey: null,
-      })
+  function skipPosts(stepPosts: readonly CachedMessage[]): void {
+    for (const key of stepPosts.map(getPostKey)) {
+      const post = posts.get(key)
+      if (post && isUnplayed(post)) {
+        posts.update(key, { status: 'skipped', exclusionReason: null, originalKey: null })
+      }
     }
-  })
-  readMarkers.recordFinished(chatId, topMessageId)
-  fetcher.refetch()
+  }
 
-  function undo(): void {
-    posts.batch(() => {
-      if (topMessageId > cursor) {
-        const rewind = { cursor, fetchedAfter: topMessageId, unplayedPosts: [] }
-        cursors.update(chatId, rewindCursor(cursors.get(chatId), rewind))
-      }
-      for (const key of skippedPosts.map(getPostKey)) {
-        if (posts.get(key)?.status === 'skipped') posts.update(key, { status: 'queued' })
-      }
-      // Other posts may have evicted these. The queue then exceeds the limit until it drains.
-      posts.add(skippedPosts)
-    })
+  function restorePosts(stepPosts: readonly CachedMessage[]): void {
+    const livePosts = stepPosts.filter((post) => !isExpired(post, platform.clock.getTimeMs()))
+    for (const key of livePosts.map(getPostKey)) {
+      if (posts.get(key)?.status === 'skipped') posts.update(key, { status: 'queued' })
+    }
+    // Other posts may have evicted these. The queue then exceeds the limit until it drains.
+    posts.add(livePosts)
+    if (deletedIds.length > 0) edits.applyDeletion(chatId, deletedIds)
+  }
+
+  function restoreCursor(): void {
+    if (topMessageId > cursor) {
+      const rewind = { cursor, fetchedAfter: topMessageId, unplayedPosts: [] }
+      cursors.update(chatId, rewindCursor(cursors.get(chatId), rewind))
+    }
     fetcher.refetch()
   }
+
+  function undo(): void {
+    changeInSteps(context, skippedPosts, RESTORED_POSTS_PER_STEP, restorePosts)
+    steps.run(() => {
+      restoreCursor()
+      // A check that ran during the undo window left out the skipped posts.
+      edits.requestCheck(chatId)
+    })
+  }
+
+  readMarkers.postpone(chatId, UNDO_WINDOW_MS)
+  cursors.update(chatId, { cursor: Math.max(cursor, topMessageId) })
+  // In reverse, so that no duplicate returns to the queue when its original is skipped, and the
+  // player loads none of the posts that a later step skips.
+  changeInSteps(context, [...skippedPosts].reverse(), SKIPPED_POSTS_PER_STEP, skipPosts)
+  readMarkers.recordFinished(chatId, topMessageId)
+  fetcher.refetch()
 
   return { skippedCount: queuedPosts.length + waitingCount, undo }
 }

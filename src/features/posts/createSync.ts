@@ -1,5 +1,6 @@
 import type { ReactionOutbox } from '@/features/reactions/reactionOutbox'
 import type { ReadMarkers } from '@/features/reactions/readMarkers'
+import { createCallbackQueue } from '@/utils/callbackQueue'
 import { SECOND_MS } from '@/utils/duration'
 
 import { skipBacklog, skipPostsBefore } from './backlog'
@@ -23,6 +24,7 @@ export function createSync(
   const { removeExpiredPosts } = createExpiry(context)
   const edits = createEditTracker({ ...context, isBackgroundFetch })
   const fetcher = createFetcher({ ...context, edits, isBackgroundFetch })
+  const steps = createCallbackQueue(platform.clock)
 
   async function fetchAndSend(): Promise<void> {
     if (connection.state.getState().status === 'connected') {
@@ -67,7 +69,7 @@ export function createSync(
       outbox.start()
       readMarkers.start()
     },
-    skipBacklog: (chatId) => skipBacklog({ ...context, fetcher }, chatId),
+    skipBacklog: (chatId) => skipBacklog({ ...context, edits, fetcher, steps }, chatId),
     skipPostsBefore: (chatIds, sinceMs) => skipPostsBefore(context, chatIds, sinceMs),
   }
 }

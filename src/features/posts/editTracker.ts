@@ -16,6 +16,9 @@ type MessageRange = Pick<Post, 'messageId' | 'lastMessageId'>
 export interface EditTracker {
   start(): void
   applyStatuses(statuses: readonly SourceStatus[]): void
+  applyDeletion(chatId: number, messageIds: readonly number[]): void
+  /** Compares the chat's unheard posts with the server's, now or at the next connection. */
+  requestCheck(chatId: number): void
   /** Resolves to the current version of `post`, or to null if it was deleted. */
   fetchPost(post: MessageRange & Pick<Post, 'chatId'>): Promise<Post | null>
   waitUntilIdle(): Promise<void>
@@ -75,6 +78,11 @@ export function createEditTracker(
     }
   }
 
+  function requestCheck(chatId: number, editRevision: number | null = null): void {
+    dueChecks.set(chatId, editRevision)
+    task.trigger()
+  }
+
   function applyStatus(status: SourceStatus): void {
     const { chatId } = status
     const editRevision = getEditRevision(status)
@@ -88,8 +96,7 @@ export function createEditTracker(
     }
     checkTimesMs.set(chatId, nowMs)
     if (listUnheardPosts(chatId).length === 0) return cursors.update(chatId, { editRevision })
-    dueChecks.set(chatId, editRevision)
-    task.trigger()
+    requestCheck(chatId, editRevision)
   }
 
   function applyDeletion(chatId: number, messageIds: readonly number[]): void {
@@ -99,13 +106,12 @@ export function createEditTracker(
     const deleted = affected.filter((post) => listMessageIds(post).every(isDeleted))
     posts.remove(deleted.map(getPostKey), 'deleted')
     // Only the server knows what remains of an album that lost some of its members.
-    if (deleted.length < affected.length) {
-      dueChecks.set(chatId, null)
-      task.trigger()
-    }
+    if (deleted.length < affected.length) requestCheck(chatId)
   }
 
   return {
+    applyDeletion,
+    requestCheck,
     start() {
       connection.state.subscribe(() => checkTimesMs.clear())
       connection.pushes.subscribe((frame) => {

@@ -104,7 +104,10 @@ export interface Sync extends PostSync {
   countWaitingPosts(): number
   /** Fetches new posts and sends the outbox. Never rejects, and resolves within 25 s. */
   runBackgroundFetch(): Promise<void>
-  /** Skips all of the chat's posts, cached or not, except the playing one. Works offline. */
+  /**
+   * Skips all of the chat's posts, cached or not, except the playing one. Works offline. A long
+   * queue empties over several tasks, and so returns after an undo.
+   */
   skipBacklog(chatId: number): BacklogSkip
   /** Makes chats that are about to be selected start at `sinceMs`. If it rejects, none changes. */
   skipPostsBefore(chatIds: readonly number[], sinceMs: number): Promise<void>

@@ -16,7 +16,7 @@ import type { StoredDuplicateIndex } from './loadDuplicateIndex'
 
 const APPLIED_RULES_KEY = 'appliedReadingRules'
 /** Posts classified in one task, so that a full cache does not block the interface. */
-const TASK_POST_COUNT = 50
+const TASK_POST_COUNT = 20
 
 type Dependencies = AccountContext & {
   posts: PostStore
