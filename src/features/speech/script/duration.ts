@@ -1,17 +1,17 @@
 import type { Post } from '@/api/generated'
+import { estimateSpeechMs } from '@/features/voices/speechTiming'
+import { SECOND_MS } from '@/utils/duration'
 
-/** Typical speech at rate 1, pauses included. */
-const ALPHABETIC_CHARACTERS_PER_SEC = 15
-const SYLLABIC_CHARACTERS_PER_SEC = 5.5
-const SYLLABIC_CHARACTER = /[\u3040-\u30FF\u3400-\u9FFF\uAC00-\uD7AF]/
-const SCRIPT_SAMPLE_LENGTH = 40
+const PACE_SAMPLE_LENGTH = 60
 /** The sender and the pause between two posts. */
 const POST_OVERHEAD_SEC = 1.5
 const OPENING_SENTENCE = /^.{20,400}?(?:[.!?…]\s|[。！？]|$)/m
 
+/** At rate 1. The opening sets the pace, so that a queue's estimate does not scan all of its text. */
 export function estimateTextSec(text: string): number {
-  const isSyllabic = SYLLABIC_CHARACTER.test(text.slice(0, SCRIPT_SAMPLE_LENGTH))
-  return text.length / (isSyllabic ? SYLLABIC_CHARACTERS_PER_SEC : ALPHABETIC_CHARACTERS_PER_SEC)
+  if (text === '') return 0
+  const sample = text.slice(0, PACE_SAMPLE_LENGTH)
+  return (estimateSpeechMs(sample, 1) / SECOND_MS) * (text.length / sample.length)
 }
 
 /** The whole queue is estimated again after each post. Posts are immutable, so identity is the key. */
