@@ -33,6 +33,8 @@ export interface Playlist {
   getTrack(): Track | null
   /** The post that plays after the loaded one. */
   getNextPost(): Post | null
+  /** Does a short part of the work of `getUpcomingSpeech`. Returns true if none remains. */
+  prepareUpcomingSpeech(): boolean
   getUpcomingSpeech(): UpcomingSpeech
   getSpeechRequest(): SpeechRequest | null
   /** Whether the loaded post was edited, or another post should be loaded. */
@@ -78,6 +80,10 @@ export function createPlaylist(
 
   function getNextPost(): Post | null {
     return replays.getReplay(1) ?? getPostAt(getQueue(), track?.isReplay ? 0 : 1)
+  }
+
+  function getNextChatPost(): Post | null {
+    return track && findPostOutsideChat(getQueue(), track.post.chatId)
   }
 
   function isSenderDue(post: Post, previousPost: Post | null): boolean {
@@ -184,12 +190,16 @@ export function createPlaylist(
     getNextPost,
     getSpeechRequest,
     getTrack: () => track,
+    prepareUpcomingSpeech: () =>
+      [getNextPost(), getNextChatPost()].every(
+        (post) => !post || scriptBuilder.prepareScript(post)
+      ),
     getUpcomingSpeech() {
       if (!track) return { play: null, next: null, nextChat: null }
       return {
         play: getSpeechRequest(),
         next: buildFollowingRequest(getNextPost()),
-        nextChat: buildFollowingRequest(findPostOutsideChat(getQueue(), track.post.chatId)),
+        nextChat: buildFollowingRequest(getNextChatPost()),
       }
     },
     isStale() {

@@ -17,17 +17,23 @@ export function startSpeechPrefetch(
   let preparedJson = JSON.stringify(NO_UPCOMING_SPEECH)
   let isScheduled = false
 
-  function getUpcomingSpeech(): UpcomingSpeech {
-    if (isSpeechActive(player.state.getState().status)) {
-      const isLastPost = sleepTimer.state.getState().remainingPostCount === 1
-      return isLastPost ? NO_UPCOMING_SPEECH : { ...playlist.getUpcomingSpeech(), play: null }
-    }
+  const isActive = (): boolean => isSpeechActive(player.state.getState().status)
+
+  function isPrefetchDue(): boolean {
+    if (isActive()) return sleepTimer.state.getState().remainingPostCount !== 1
     // A background fetch must not spend the user's cloud characters.
-    return appState.getState().isForeground ? playlist.getUpcomingSpeech() : NO_UPCOMING_SPEECH
+    return appState.getState().isForeground
+  }
+
+  function getUpcomingSpeech(): UpcomingSpeech {
+    if (!isPrefetchDue()) return NO_UPCOMING_SPEECH
+    const upcoming = playlist.getUpcomingSpeech()
+    return isActive() ? { ...upcoming, play: null } : upcoming
   }
 
   function prepare(): void {
     isScheduled = false
+    if (isPrefetchDue() && !playlist.prepareUpcomingSpeech()) return schedule()
     const upcoming = getUpcomingSpeech()
     const json = JSON.stringify(upcoming)
     if (json === preparedJson) return
@@ -37,7 +43,7 @@ export function startSpeechPrefetch(
 
   /**
    * One command publishes several intermediate states; only the last is worth a request. Building
-   * the upcoming scripts takes a task of its own, so that it does not delay the loaded post.
+   * the upcoming scripts takes tasks of its own, so that it does not delay the loaded post.
    */
   function schedule(): void {
     if (!isScheduled) platform.clock.setTimer(prepare, 0)

@@ -9,12 +9,15 @@ import type { DuplicateIndex } from './exclusions/duplicateIndex'
 import { createFingerprint } from './exclusions/fingerprint'
 import { createMutePattern } from './exclusions/muteWords'
 import type { ReadingRules } from './readingRules'
-import { buildScript, hasSpeech } from './script/buildScript'
+import { createScriptDraft, hasSpeech, type ScriptDraft } from './script/buildScript'
+import { createDraftCache } from './script/draftCache'
 import { estimateTextSec } from './script/duration'
 import { createPronouncer } from './script/pronunciations'
 import { joinLines, parseLines } from './text/lines'
 import type { MappedText } from './text/mappedText'
 import type { ScriptBuilder } from './types'
+
+const PREPARATION_TEXT_LENGTH = 1500
 
 export type Classification = Pick<CachedMessage, 'exclusionReason' | 'originalKey'>
 
@@ -28,8 +31,8 @@ export interface PipelineDependencies {
   getTimeMs(): number
 }
 
-/** The reading rules as functions of a post, with no cache, timer or screen. */
-export interface Pipeline extends Pick<ScriptBuilder, 'buildScript'> {
+/** The reading rules as functions of a post, with no post store, timer or screen. */
+export interface Pipeline extends Pick<ScriptBuilder, 'buildScript' | 'prepareScript'> {
   /** Learns from newly fetched posts, then classifies each. */
   addPosts(posts: readonly Post[]): Classification[]
   /** Decides whether a rule excludes `post`. If none does, later posts can be its duplicates. */
@@ -52,6 +55,7 @@ export function createPipeline(dependencies: PipelineDependencies): Pipeline {
   const { chatModels, duplicateIndex, getRules, getProfileLanguage } = dependencies
   const getMutePattern = memoizeLast(createMutePattern)
   const getPronouncer = memoizeLast(createPronouncer)
+  const getCachedDraft = createDraftCache()
 
   function getBodyLines(post: Post, lines: readonly MappedText[]): readonly MappedText[] {
     return omitFooters(chatModels.get(post.chatId).footers, post, lines)
@@ -94,6 +98,20 @@ export function createPipeline(dependencies: PipelineDependencies): Pipeline {
     return { exclusionReason: null, originalKey: null }
   }
 
+  function getDraft(post: Post): ScriptDraft {
+    const rules = getRules()
+    const chatModel = chatModels.get(post.chatId)
+    const fixedLanguage = dependencies.getFixedLanguage(post.chatId)
+    const options = {
+      expectedLanguage: fixedLanguage ?? getUsualLanguage(chatModel) ?? getProfileLanguage(),
+      isLanguageFixed: fixedLanguage !== null,
+      pronounce: getPronouncer(rules.pronunciations),
+    }
+    return getCachedDraft(post, { ...options, rules, chatModel }, () =>
+      createScriptDraft(post, getSpokenLines(post, parseLines(post)), options)
+    )
+  }
+
   return {
     isTooOld,
     classifyPost: (post) => classifyLines(post, parseLines(post)),
@@ -110,16 +128,8 @@ export function createPipeline(dependencies: PipelineDependencies): Pipeline {
       }
       return parsedPosts.map(({ post, lines }) => classifyLines(post, lines))
     },
-    buildScript(post, { includesSender }) {
-      const fixedLanguage = dependencies.getFixedLanguage(post.chatId)
-      const usualLanguage = getUsualLanguage(chatModels.get(post.chatId))
-      return buildScript(post, getSpokenLines(post, parseLines(post)), {
-        includesSender,
-        expectedLanguage: fixedLanguage ?? usualLanguage ?? getProfileLanguage(),
-        isLanguageFixed: fixedLanguage !== null,
-        pronounce: getPronouncer(getRules().pronunciations),
-      })
-    },
+    prepareScript: (post) => getDraft(post).prepareLines(PREPARATION_TEXT_LENGTH),
+    buildScript: (post, { includesSender }) => getDraft(post).buildScript(includesSender),
     estimateFooterSec(post) {
       const lines = parseLines(post)
       const spokenLines = getSpokenLines(post, lines)

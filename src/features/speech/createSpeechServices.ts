@@ -45,6 +45,7 @@ export async function createSpeechServices(
   return {
     scriptBuilder: {
       buildScript: pipeline.buildScript,
+      prepareScript: pipeline.prepareScript,
       findDisplayedRange,
       estimateDurationSec,
       estimateHeadlineSec,

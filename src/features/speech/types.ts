@@ -25,6 +25,8 @@ export interface SpeechScript {
 /** Turns posts into speech text under the reading rules. */
 export interface ScriptBuilder {
   buildScript(post: Post, options: { includesSender: boolean }): SpeechScript
+  /** Does a short part of the work of `buildScript` in advance. Returns true if none remains. */
+  prepareScript(post: Post): boolean
   /** Maps `wordRange` in a segment from `buildScript` to its range in `Post.text`, if displayed. */
   findDisplayedRange(segment: Segment, wordRange: TextRange): TextRange | null
   /** Estimates the speech time at rate 1 without building a script; cheap enough for a queue. */

@@ -264,3 +264,33 @@ test('any text gives speakable, bounded segments with ordered ranges', () => {
     { seed: 7, numRuns: 300 }
   )
 })
+
+describe('a script that is prepared in advance', () => {
+  const OPTIONS = { includesSender: true }
+  const longPost = buildPost({ text: 'The ferry leaves the harbour at nine.\n'.repeat(200) })
+
+  test('takes several steps for a long post', () => {
+    expect(createMemoryPipeline().prepareScript(longPost)).toBe(false)
+  })
+
+  test('equals one that is built at once', () => {
+    const pipeline = createMemoryPipeline()
+    pipeline.prepareScript(longPost)
+    expect(pipeline.buildScript(longPost, OPTIONS)).toEqual(
+      createMemoryPipeline().buildScript(longPost, OPTIONS)
+    )
+  })
+
+  test('is reused for another record of the same post', () => {
+    const pipeline = createMemoryPipeline()
+    const { segments } = pipeline.buildScript(longPost, OPTIONS)
+    expect(pipeline.buildScript({ ...longPost }, OPTIONS).segments[1]).toBe(segments[1])
+  })
+
+  test('follows an edit', () => {
+    const pipeline = createMemoryPipeline()
+    pipeline.prepareScript(longPost)
+    const { segments } = pipeline.buildScript({ ...longPost, text: 'Cancelled.' }, OPTIONS)
+    expect(segments.at(-1)?.text).toBe('Cancelled.')
+  })
+})

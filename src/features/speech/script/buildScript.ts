@@ -14,12 +14,18 @@ import { splitLineSpeech } from './lineSpeech'
 import type { Pronouncer } from './pronunciations'
 
 export interface ScriptOptions {
-  includesSender: boolean
   /** Decides a text that is too short for detection. */
   expectedLanguage: string
   /** Turns detection off. */
   isLanguageFixed: boolean
   pronounce: Pronouncer
+}
+
+/** Builds a post's script, and keeps the work done for its lines. */
+export interface ScriptDraft {
+  /** Converts further lines of about `maxTextLength` characters. Returns true if none remains. */
+  prepareLines(maxTextLength: number): boolean
+  buildScript(includesSender: boolean): SpeechScript
 }
 
 /** An opening such as `Breaking`, `The mayor:` or a hashtag is a label; the headline follows. */
@@ -63,15 +69,20 @@ function countHeadlineSegments(post: Post, segments: readonly Segment[]): number
 }
 
 /** `lines` are the lines of `post` that are to be spoken. */
-export function buildScript(
+export function createScriptDraft(
   post: Post,
   lines: readonly MappedText[],
-  { includesSender, expectedLanguage, isLanguageFixed, pronounce }: ScriptOptions
-): SpeechScript {
-  if (!hasSpeech(post, lines)) return { segments: [], headlineSegmentCount: 0 }
+  { expectedLanguage, isLanguageFixed, pronounce }: ScriptOptions
+): ScriptDraft {
+  const postLanguage = selectLanguage(joinLines(lines), expectedLanguage, POST_SCORE_MARGIN)
+  const lineSegments: Segment[][] = []
 
   function selectLanguage(text: string, expectedTag: string, scoreMargin: number): string {
     return isLanguageFixed ? expectedTag : detectLanguage(text, expectedTag, scoreMargin)
+  }
+
+  function selectLineLanguage(text: string): string {
+    return selectLanguage(text, postLanguage, PARAGRAPH_SCORE_MARGIN)
   }
 
   function buildSpokenOnlySegments(text: string, language: string): Segment[] {
@@ -80,7 +91,8 @@ export function buildScript(
       .map((sentence) => ({ text: sentence.text, language, range: null }))
   }
 
-  function buildLineSegments(line: MappedText, language: string): Segment[] {
+  function buildLineSegments(line: MappedText): Segment[] {
+    const language = lines.length > 1 ? selectLineLanguage(line.text) : postLanguage
     return splitLineSpeech(line, language, pronounce).map((sentence) => {
       const segment = { text: sentence.text, language, range: getFullSourceRange(sentence) }
       segmentTexts.set(segment, sentence)
@@ -88,22 +100,32 @@ export function buildScript(
     })
   }
 
-  const postLanguage = selectLanguage(joinLines(lines), expectedLanguage, POST_SCORE_MARGIN)
-  const selectLineLanguage = (text: string): string =>
-    selectLanguage(text, postLanguage, PARAGRAPH_SCORE_MARGIN)
+  function prepareLines(maxTextLength: number): boolean {
+    let textLength = 0
+    for (const line of lines.slice(lineSegments.length)) {
+      if (textLength >= maxTextLength) return false
+      lineSegments.push(buildLineSegments(line))
+      textLength += line.text.length
+    }
+    return true
+  }
 
-  const segments = [
-    ...(includesSender
-      ? buildSpokenOnlySegments(post.sender, selectLineLanguage(post.sender))
-      : []),
-    ...listAnnouncements(post, postLanguage).flatMap(({ text, language }) =>
-      buildSpokenOnlySegments(text, language)
-    ),
-    ...lines.flatMap((line) =>
-      buildLineSegments(line, lines.length > 1 ? selectLineLanguage(line.text) : postLanguage)
-    ),
-  ]
-  return { segments, headlineSegmentCount: countHeadlineSegments(post, segments) }
+  function buildScript(includesSender: boolean): SpeechScript {
+    if (!hasSpeech(post, lines)) return { segments: [], headlineSegmentCount: 0 }
+    prepareLines(Infinity)
+    const segments = [
+      ...(includesSender
+        ? buildSpokenOnlySegments(post.sender, selectLineLanguage(post.sender))
+        : []),
+      ...listAnnouncements(post, postLanguage).flatMap(({ text, language }) =>
+        buildSpokenOnlySegments(text, language)
+      ),
+      ...lineSegments.flat(),
+    ]
+    return { segments, headlineSegmentCount: countHeadlineSegments(post, segments) }
+  }
+
+  return { prepareLines, buildScript }
 }
 
 /** Maps `wordRange` in the text of a segment from `buildScript` to its range in the post's text. */
