@@ -6,7 +6,6 @@ import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { useStore } from 'zustand'
 
 import type { Post } from '@/api/generated'
 import {
@@ -45,7 +44,7 @@ export function UpNextScreen(): ReactElement {
   const queue = useQueue()
   const excludedCount = useScreenStore(posts.state, (state) => state.excludedCount)
   const waitingCounts = useScreenStore(sync.state, (state) => state.waitingCounts)
-  const isOffline = useStore(connection.state, (state) => state.status === 'offline')
+  const isOffline = useScreenStore(connection.state, (state) => state.status === 'offline')
   const [expandedChatIds, setExpandedChatIds] = useState<readonly number[]>([])
   const [menuPost, setMenuPost] = useState<Post | null>(null)
 

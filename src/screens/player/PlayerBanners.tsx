@@ -18,9 +18,9 @@ import { usePlayerState } from './usePlayerState'
 function ConnectionBanner(): ReactElement | null {
   const { t } = useTranslation()
   const { connection, posts, sync } = useAccountServices()
-  const isOffline = useStore(connection.state, ({ status }) => status === 'offline')
+  const isOffline = useScreenStore(connection.state, ({ status }) => status === 'offline')
   const count = useScreenStore(posts.state, (state) => (isOffline ? state.queuedCount : 0))
-  const errorCode = useStore(sync.state, (state) => state.errorCode)
+  const errorCode = useScreenStore(sync.state, (state) => state.errorCode)
   if (!isOffline) {
     const messageKey = errorCode === 'floodWait' ? 'player.fetchDelayed' : 'player.fetchFailed'
     return errorCode && <Banner tone="warning" message={t(messageKey)} />

@@ -4,12 +4,12 @@ import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { useStore } from 'zustand'
 
 import { Banner, EmptyState, ErrorState, SkeletonBlock, SkeletonRows } from '@/components'
 import { useAccountServices } from '@/services/ServicesContext'
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/theme'
 
+import { useScreenStore } from '../shared/useScreenStore'
 import { getRequestError } from './errorMessages'
 import type { Listing } from './useListing'
 
@@ -68,7 +68,8 @@ export function NoMatches({ onClear }: NoMatchesProps): ReactElement {
 /** Says why the chats on screen may be out of date, or why reactions are not being sent. */
 export function ListingBanners({ listing }: ListingProps): ReactElement | null {
   const { t } = useTranslation()
-  const { isAccountFrozen } = useStore(useAccountServices().outbox.state)
+  const { outbox } = useAccountServices()
+  const isAccountFrozen = useScreenStore(outbox.state, (state) => state.isAccountFrozen)
   const { isOffline, errorCode } = listing
   if (!isOffline && !errorCode && !isAccountFrozen) return null
 

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
-import { useStore } from 'zustand'
 
 import { BottomSheet, Button, SectionHeader, SheetMessage, useCloseSheet } from '@/components'
 import { listLargeBacklogs } from '@/features/sources/largeBacklogs'
@@ -11,6 +10,7 @@ import { useAccountServices } from '@/services/ServicesContext'
 import { createThemedStyles, SPACING, useIsLargeText } from '@/theme'
 
 import { TelegramSwitches } from '../modes/TelegramSwitches'
+import { useScreenStore } from '../shared/useScreenStore'
 import { BacklogOffer } from './BacklogOffer'
 import { useLeaveGuard, type TabName } from './useLeaveGuard'
 
@@ -35,7 +35,7 @@ export function SaveControls({ choices, isSearching, onFinish }: SaveControlsPro
   const { t } = useTranslation()
   const styles = useStyles()
   const { sources } = useAccountServices()
-  const { selected, hasSaved } = useStore(sources.state)
+  const { selected, hasSaved } = useScreenStore(sources.state, (state) => state)
   const { height } = useWindowDimensions()
   const isLargeText = useIsLargeText()
   const [step, setStep] = useState<SaveStep | null>(null)

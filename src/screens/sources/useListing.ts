@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
-import { useStore } from 'zustand'
 
 import { getErrorCode, type ApiErrorCode } from '@/api/ApiError'
 import type { Source } from '@/features/sources/types'
 import { useAccountServices } from '@/services/ServicesContext'
 import { MINUTE_MS } from '@/utils/duration'
+
+import { useScreenStore } from '../shared/useScreenStore'
 
 /** Telegram limits how often an account may list its chats. */
 const LISTING_STALE_TIME_MS = 2 * MINUTE_MS
@@ -23,7 +24,7 @@ export interface Listing {
 export function useListing(): Listing {
   const { connection, sources } = useAccountServices()
   const isFocused = useIsFocused()
-  const isOffline = useStore(connection.state, ({ status }) => status === 'offline')
+  const isOffline = useScreenStore(connection.state, ({ status }) => status === 'offline')
   const { isPending, isFetching, error, refetch } = useQuery({
     queryKey: ['sources'],
     queryFn: () => sources.refresh().then(() => null),
@@ -32,7 +33,7 @@ export function useListing(): Listing {
   })
 
   return {
-    sources: useStore(sources.listing, (listing) => listing.sources),
+    sources: useScreenStore(sources.listing, (listing) => listing.sources),
     isLoading: !isOffline && (isPending || isFetching),
     isOffline,
     errorCode: error && !isFetching ? getErrorCode(error) : null,

@@ -13,6 +13,7 @@ import {
 import { MAX_SELECTED_SOURCES } from '@/features/sources/sourceStore'
 import { useAccountServices, useServices } from '@/services/ServicesContext'
 
+import { useScreenStore } from '../shared/useScreenStore'
 import type { RowActions, SourceSheet } from './rowActions'
 
 export interface OpenSheet {
@@ -48,7 +49,7 @@ export function useSelectionEditor(): {
     createStore<EditorState>(() => ({ editedDraft: null, openSheet: null }))
   )
   const { editedDraft, openSheet } = useStore(store)
-  const selected = useStore(sources.state, (state) => state.selected)
+  const selected = useScreenStore(sources.state, (state) => state.selected)
   const draft = useMemo(() => editedDraft ?? createDraft(selected), [editedDraft, selected])
 
   const editor = useMemo((): SelectionEditor => {
