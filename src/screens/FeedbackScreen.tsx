@@ -48,7 +48,10 @@ export function FeedbackScreen(): ReactElement {
     if (isSuccess) navigation.goBack()
   }, [isSuccess, navigation])
 
-  const submitForm = (): void => void handleSubmit((feedback) => mutate(feedback))()
+  function submitForm(): void {
+    if (!isPending) void handleSubmit((feedback) => mutate(feedback))()
+  }
+
   const errorKey = EXPLAINED_ERROR_CODES.find((code) => code === getErrorCode(error)) ?? 'other'
   const messageErrorKey = messageState.error?.type === 'too_big' ? 'messageTooLong' : 'messageEmpty'
 

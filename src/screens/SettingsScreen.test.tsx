@@ -96,6 +96,19 @@ describe('feedback', () => {
     expect(screen.getByText('Thank you. Your feedback was sent.')).toBeOnTheScreen()
   })
 
+  it("ignores the keyboard's Send key while the message is being sent", async () => {
+    const { platform, pressButton } = await writeFeedback('Hello')
+    const request = jest
+      .spyOn(platform.network.http, 'request')
+      .mockReturnValue(new Promise(() => {}))
+    await pressButton('Send')
+    await screen.findByRole('button', { name: 'Send', busy: true })
+
+    await fireEvent(screen.getByLabelText('Email (optional)'), 'submitEditing')
+
+    expect(request).toHaveBeenCalledTimes(1)
+  })
+
   it('keeps the message when the server refuses it', async () => {
     const { server, pressButton } = await writeFeedback('Hello')
     server.refuseNext('/v1/feedback', 'rateLimited', 3600)
