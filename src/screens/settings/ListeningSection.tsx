@@ -30,7 +30,7 @@ export function ListeningSection(): ReactElement {
         <Row
           icon={InfinityIcon}
           title={t('settings.modes')}
-          value={t(`settings.modeNames.${mode}`)}
+          value={t(`modes.${mode}.title`)}
           hasChevron
           onPress={() => navigation.navigate('Modes')}
         />
