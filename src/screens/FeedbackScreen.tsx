@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { useNavigation } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
-import { useEffect, type ReactElement } from 'react'
+import { type ReactElement } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -16,7 +16,7 @@ import {
 } from '@/features/settings/feedback'
 import { useAccountServices, useServices } from '@/services/ServicesContext'
 
-import { DiscardGuard } from './shared/DiscardGuard'
+import { FormExit } from './shared/FormExit'
 
 const EXPLAINED_ERROR_CODES = [
   'network',
@@ -42,11 +42,6 @@ export function FeedbackScreen(): ReactElement {
     mutationFn: (feedback: Feedback) => sendFeedback(services, session, feedback),
     onSuccess: () => showSnackbar({ message: t('feedback.sent') }),
   })
-
-  // Leaving waits for the render in which the guard below has let go.
-  useEffect(() => {
-    if (isSuccess) navigation.goBack()
-  }, [isSuccess, navigation])
 
   function submitForm(): void {
     if (!isPending) void handleSubmit((feedback) => mutate(feedback))()
@@ -93,7 +88,7 @@ export function FeedbackScreen(): ReactElement {
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
-      <DiscardGuard hasUnsavedChanges={formState.isDirty && !isSuccess} />
+      <FormExit isDirty={formState.isDirty} isSaved={isSuccess} />
     </Screen>
   )
 }

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
 import Trash from 'lucide-react-native/icons/trash'
-import { useEffect, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
@@ -16,7 +16,7 @@ import { useAccountServices, useServices } from '@/services/ServicesContext'
 
 import { KeyDirections } from './providerKey/KeyDirections'
 import { KeyFields } from './providerKey/KeyFields'
-import { DiscardGuard } from './shared/DiscardGuard'
+import { FormExit } from './shared/FormExit'
 
 export function ProviderKeyScreen(): ReactElement {
   const { t } = useTranslation()
@@ -46,11 +46,7 @@ export function ProviderKeyScreen(): ReactElement {
     onError: () => setFocus('apiKey'),
     gcTime: 0,
   })
-  const submit = handleSubmit((credentials) => mutate(credentials))
-
-  useEffect(() => {
-    if (isSuccess) navigation.goBack()
-  }, [isSuccess, navigation])
+  const submitForm = handleSubmit((credentials) => mutate(credentials))
 
   function getCheckError(): string | null {
     if (isPending) return null
@@ -64,9 +60,13 @@ export function ProviderKeyScreen(): ReactElement {
   return (
     <Screen
       title={t('voices.key.title', { provider })}
-      onBack={() => navigation.goBack()}
+      onBack={navigation.goBack}
       footer={
-        <Button label={t('voices.key.check')} isBusy={isPending} onPress={() => void submit()} />
+        <Button
+          label={t('voices.key.check')}
+          isBusy={isPending}
+          onPress={() => void submitForm()}
+        />
       }
     >
       <KeyFields engine={engine} control={control} checkError={getCheckError()} />
@@ -89,7 +89,7 @@ export function ProviderKeyScreen(): ReactElement {
         onConfirm={() => mutate(null)}
         onClose={() => setIsConfirmingRemoval(false)}
       />
-      <DiscardGuard hasUnsavedChanges={isDirty && !isSuccess} />
+      <FormExit isDirty={isDirty} isSaved={isSuccess} />
     </Screen>
   )
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native'
-import { useEffect, type ReactElement } from 'react'
+import { type ReactElement } from 'react'
 import { Controller, useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -19,7 +19,7 @@ import {
 import type { RootStackParamList } from '@/navigation/types'
 import { useServices } from '@/services/ServicesContext'
 
-import { DiscardGuard } from './shared/DiscardGuard'
+import { FormExit } from './shared/FormExit'
 import { TestButton } from './voiceEditor/TestButton'
 import { VoiceFields } from './voiceEditor/VoiceFields'
 
@@ -37,18 +37,13 @@ export function VoiceEditorScreen(): ReactElement {
   const { isDirty, isSubmitSuccessful } = formState
   const options = useWatch({ control, compute: getVoiceOptions })
 
-  // The screen closes after the render in which the guard has stopped blocking.
-  useEffect(() => {
-    if (isSubmitSuccessful) navigation.goBack()
-  }, [isSubmitSuccessful, navigation])
-
   function changeOptions(changes: Partial<VoiceOptions>): void {
     for (const [name, value] of Object.entries(changes)) {
       setValue(name as keyof VoiceOptions, value, { shouldDirty: true })
     }
   }
 
-  const submit = handleSubmit((form) => {
+  const submitForm = handleSubmit((form) => {
     if (profile) profiles.update(profile.id, form)
     else profiles.activate(profiles.create(form))
   })
@@ -56,8 +51,8 @@ export function VoiceEditorScreen(): ReactElement {
   return (
     <Screen
       title={t(profile ? 'voices.editTitle' : 'voices.newTitle')}
-      onBack={() => navigation.goBack()}
-      action={<Button label={t('common.save')} variant="text" onPress={() => void submit()} />}
+      onBack={navigation.goBack}
+      action={<Button label={t('common.save')} variant="text" onPress={() => void submitForm()} />}
       footer={<TestButton options={options} />}
     >
       <Controller
@@ -104,7 +99,7 @@ export function VoiceEditorScreen(): ReactElement {
           onChange={(pitch) => changeOptions({ pitch })}
         />
       </Card>
-      <DiscardGuard hasUnsavedChanges={isDirty && !isSubmitSuccessful} />
+      <FormExit isDirty={isDirty} isSaved={isSubmitSuccessful} />
     </Screen>
   )
 }

@@ -15,7 +15,7 @@ export function VoicesScreen(): ReactElement {
   const navigation = useNavigation()
 
   return (
-    <Screen title={t('voices.title')} onBack={() => navigation.goBack()}>
+    <Screen title={t('voices.title')} onBack={navigation.goBack}>
       <Section title={t('voices.profiles')}>
         <ProfileList />
       </Section>

@@ -1,17 +1,22 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native'
-import { useState, type ReactElement } from 'react'
+import { useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { ConfirmSheet } from '@/components'
 
-type DiscardGuardProps = { hasUnsavedChanges: boolean }
+type FormExitProps = { isDirty: boolean; isSaved: boolean }
 
-/** Asks before the back button or the back gesture discards a pushed screen's form. */
-export function DiscardGuard({ hasUnsavedChanges }: DiscardGuardProps): ReactElement {
+/** Closes a pushed screen once its form is saved, and asks before going back discards changes. */
+export function FormExit({ isDirty, isSaved }: FormExitProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null)
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action))
+  usePreventRemove(isDirty && !isSaved, ({ data }) => setBlockedAction(data.action))
+
+  // Going back must follow the render in which `usePreventRemove` stops blocking.
+  useEffect(() => {
+    if (isSaved) navigation.goBack()
+  }, [isSaved, navigation])
 
   return (
     <ConfirmSheet
