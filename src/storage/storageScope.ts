@@ -60,15 +60,20 @@ export function createStorageScope(
     return values
   }
 
+  async function listKeys(prefix: string): Promise<string[]> {
+    const [storedKeys, changes] = await readWithPendingChanges(() => keyValueStore.getAllKeys())
+    return [...new Set([...storedKeys, ...changes.keys()])]
+      .filter((key) => key.startsWith(scopePrefix + prefix) && changes.get(key) !== null)
+      .map((key) => key.slice(scopePrefix.length))
+  }
+
   return {
     getMany,
     get: async (key, schema) => (await getMany([key], schema)).get(key),
-    async listKeys(prefix) {
-      const [storedKeys, changes] = await readWithPendingChanges(() => keyValueStore.getAllKeys())
-      return [...new Set([...storedKeys, ...changes.keys()])]
-        .filter((key) => key.startsWith(scopePrefix + prefix) && changes.get(key) !== null)
-        .map((key) => key.slice(scopePrefix.length))
-    },
+    listKeys,
+    listValues: async (prefix, schema) => [
+      ...(await getMany(await listKeys(prefix), schema)).values(),
+    ],
     set: (key, value) => enqueueChange(key, JSON.stringify(value)),
     remove: (key) => enqueueChange(key, null),
     flush: writeQueue.flush,

@@ -12,6 +12,8 @@ export interface StorageScope {
   get<Value>(key: string, schema: ZodType<Value>): Promise<Value | undefined>
   /** Resolves to the valid records, in the order of `keys`. */
   getMany<Value>(keys: readonly string[], schema: ZodType<Value>): Promise<Map<string, Value>>
+  /** Resolves to the valid records under `prefix`, in no particular order. It calls `listKeys`. */
+  listValues<Value>(prefix: string, schema: ZodType<Value>): Promise<Value[]>
   /** Scans every key of the store; keep it out of code that runs during playback. */
   listKeys(prefix: string): Promise<string[]>
   set(key: string, value: unknown): void

@@ -36,11 +36,12 @@ export async function loadCursorStore({
 }: {
   storage: StorageScope
 }): Promise<CursorStore> {
-  const positions = await storage.getMany(await storage.listKeys(KEY_PREFIX), chatPositionSchema)
+  const records = await storage.listValues(KEY_PREFIX, chatPositionSchema)
+  const positions = new Map(records.map((position) => [position.chatId, position]))
 
   function get(chatId: number): ChatPosition {
     return (
-      positions.get(KEY_PREFIX + chatId) ?? {
+      positions.get(chatId) ?? {
         chatId,
         cursor: 0,
         topMessageId: 0,
@@ -55,7 +56,7 @@ export async function loadCursorStore({
     update(chatId, changes) {
       const position = { ...get(chatId), ...changes }
       if (shallow(position, get(chatId))) return
-      positions.set(KEY_PREFIX + chatId, position)
+      positions.set(chatId, position)
       storage.set(KEY_PREFIX + chatId, position)
     },
   }

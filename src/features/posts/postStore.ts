@@ -21,8 +21,8 @@ export async function loadPostStore({
 }: {
   storage: StorageScope
 }): Promise<WritablePostStore> {
-  const records = await storage.getMany(await storage.listKeys(KEY_PREFIX), cachedMessageSchema)
-  const index = createPostIndex([...records.values()])
+  const records = await storage.listValues(KEY_PREFIX, cachedMessageSchema)
+  const index = createPostIndex(records)
   const state = createStore(index.buildState)
   const changes = createEmitter<PostChange>()
   const undeliveredChanges: PostChange[] = []

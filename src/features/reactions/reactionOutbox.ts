@@ -33,15 +33,15 @@ export async function loadReactionOutbox(context: SyncContext): Promise<Reaction
   const { connection, modeSettings, platform, posts, sources, storage } = context
   const { clock } = platform
   const [records, pause] = await Promise.all([
-    storage.listKeys(KEY_PREFIX).then((keys) => storage.getMany(keys, reactionSchema)),
+    storage.listValues(KEY_PREFIX, reactionSchema),
     loadPersistedStore(storage, 'reactionPause', pauseSchema, { untilMs: 0, durationMs: 0 }),
   ])
-  const stored = [...records.values()].sort((first, second) => first.sequence - second.sequence)
-  const reactions = new Map(stored.map((reaction) => [getPostKey(reaction), reaction]))
+  records.sort((first, second) => first.sequence - second.sequence)
+  const reactions = new Map(records.map((reaction) => [getPostKey(reaction), reaction]))
   const state = createStore(() => ({ isAccountFrozen: false }))
   const settlements = createEmitter<ReactionSettlement>()
   const task = createConnectedTask(context, sendAll)
-  let lastSequence = stored.at(-1)?.sequence ?? 0
+  let lastSequence = records.at(-1)?.sequence ?? 0
   let isStarted = false
 
   function isReactionEnabled(chatId: number): boolean {

@@ -24,10 +24,8 @@ export interface ReadMarkers {
 
 export async function loadReadMarkers(context: SyncContext): Promise<ReadMarkers> {
   const { connection, cursors, modeSettings, platform, posts, sources, storage } = context
-  const records = await storage.getMany(await storage.listKeys(KEY_PREFIX), finishedSchema)
-  const finishedIds = new Map(
-    [...records.values()].map((record) => [record.chatId, record.messageId])
-  )
+  const records = await storage.listValues(KEY_PREFIX, finishedSchema)
+  const finishedIds = new Map(records.map((record) => [record.chatId, record.messageId]))
   const postponements = new Map<number, CancelTimer>()
   const task = createConnectedTask(context, sendAll)
 

@@ -40,8 +40,8 @@ export async function loadSourceStore({
     hasSaved: false,
     chatIds: [],
   })
-  const records = await storage.getMany(await storage.listKeys(KEY_PREFIX), sourceSchema)
-  const sources = new Map([...records.values()].map((source) => [source.chatId, source]))
+  const records = await storage.listValues(KEY_PREFIX, sourceSchema)
+  const sources = new Map(records.map((source) => [source.chatId, source]))
   const state = createStore<SourcesState>(() => ({ selected: [], hasSaved: false }))
   const listing = createStore<{ sources: readonly Source[] }>(() => ({ sources: [] }))
   let currentRefresh: Promise<void> | null = null

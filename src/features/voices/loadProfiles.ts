@@ -38,8 +38,8 @@ export interface Profiles {
 }
 
 export async function loadProfiles({ storage, platform, i18n }: AppContext): Promise<Profiles> {
-  const keys = (await storage.listKeys(KEY_PREFIX)).sort()
-  const storedProfiles = [...(await storage.getMany(keys, voiceProfileSchema)).values()]
+  const storedProfiles = await storage.listValues(KEY_PREFIX, voiceProfileSchema)
+  storedProfiles.sort((first, second) => (first.id < second.id ? -1 : 1))
   const state = createStore<ProfilesState>(() => ({ profiles: storedProfiles }))
   const getProfiles = (): readonly VoiceProfile[] => state.getState().profiles
 

@@ -30,8 +30,8 @@ export async function loadDuplicateIndex(
   clock: Clock
 ): Promise<StoredDuplicateIndex> {
   const index = createDuplicateIndex()
-  const storedPages = await storage.getMany(await storage.listKeys(KEY_PREFIX), pageSchema)
-  const pages = [...storedPages.values()].sort((a, b) => a.pageNumber - b.pageNumber)
+  const pages = await storage.listValues(KEY_PREFIX, pageSchema)
+  pages.sort((a, b) => a.pageNumber - b.pageNumber)
   const pagesByPostKey = new Map<string, Page>()
   const changedPages = new Set<Page>()
 
