@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import type { TFunction } from 'i18next'
 
 import type { Platform } from '@/platform/platform'
+import { parseTimeOfDay } from '@/utils/timeOfDay'
 
 import {
   formatDuration,
@@ -88,14 +89,11 @@ export function createFormatter(
     formatDate,
     formatTime,
     formatHour: (hour) =>
-      formatDate(new Date(2001, 0, 1, hour), {
+      formatDate(parseTimeOfDay(`${hour}:00`), {
         hour: 'numeric',
         hourCycle: deviceLocale.uses24HourClock() ? 'h23' : 'h12',
       }),
-    formatTimeOfDay(time) {
-      const [hours, minutes] = time.split(':').map(Number)
-      return formatTime(new Date(2001, 0, 1, hours, minutes))
-    },
+    formatTimeOfDay: (time) => formatTime(parseTimeOfDay(time)),
     formatDay,
     formatDayAndTime: (date) =>
       t('common.date.dayAndTime', { day: formatDay(date), time: formatTime(date) }),

@@ -1,10 +1,8 @@
 import type { TFunction } from 'i18next'
 
-import { getBaseLanguage } from './locale'
+import { getCanonicalLanguage } from './locale'
 import type { en } from './locales/en'
 
-/** Codes that Android and the cloud providers use in place of the standard ones. */
-const LANGUAGE_ALIASES: Record<string, string> = { cmn: 'zh', in: 'id', iw: 'he' }
 const REGION_SUBTAG = /[-_]([a-z]{2}|\d{3})(?=$|[-_])/i
 
 /**
@@ -12,8 +10,7 @@ const REGION_SUBTAG = /[-_]([a-z]{2}|\d{3})(?=$|[-_])/i
  * Unicode CLDR and ship with the app, because Hermes has no Intl.DisplayNames.
  */
 export function formatLanguage(t: TFunction, languageTag: string): string {
-  const baseLanguage = getBaseLanguage(languageTag)
-  const code = (LANGUAGE_ALIASES[baseLanguage] ?? baseLanguage) as keyof typeof en.languages
+  const code = getCanonicalLanguage(languageTag) as keyof typeof en.languages
   const language = t(`languages.${code}`, { defaultValue: '' })
   if (!language) return languageTag
 

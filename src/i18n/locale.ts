@@ -6,6 +6,21 @@ export function getBaseLanguage(languageTag: string): string {
   return languageTag.replace(/[-_].*/, '').toLowerCase()
 }
 
+/** Codes that speech engines and language detection use for the same language. */
+const LANGUAGE_ALIASES: Record<string, string> = {
+  cmn: 'zh',
+  in: 'id',
+  iw: 'he',
+  no: 'nb',
+  tl: 'fil',
+}
+
+/** Like `getBaseLanguage`, with one code for each language: `zh` for `cmn-CN`. */
+export function getCanonicalLanguage(languageTag: string): string {
+  const language = getBaseLanguage(languageTag)
+  return LANGUAGE_ALIASES[language] ?? language
+}
+
 /** Returns the first interface language that matches one of `languageTags`, or English. */
 export function selectLocale(languageTags: readonly string[]): Locale {
   return languageTags.map(getBaseLanguage).find(isLocale) ?? 'en'

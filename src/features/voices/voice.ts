@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { getBaseLanguage } from '@/i18n/locale'
+import { getBaseLanguage, getCanonicalLanguage } from '@/i18n/locale'
 
 import { GENDERS, type VoiceOptions } from './voiceProfile'
 
@@ -21,16 +21,8 @@ export type Voice = z.infer<typeof voiceSchema>
 /** The region to prefer when a tag names none. Otherwise it is the language's own code: `fr-FR`. */
 const MAIN_REGIONS: Record<string, string> = { en: 'US', pt: 'BR', zh: 'CN', ar: 'SA', sv: 'SE' }
 
-/** Codes that engines and language detection use for the same spoken language. */
-const LANGUAGE_ALIASES: Record<string, string> = { no: 'nb', tl: 'fil', iw: 'he', in: 'id' }
-
-function getSpokenLanguage(languageTag: string): string {
-  const language = getBaseLanguage(languageTag)
-  return LANGUAGE_ALIASES[language] ?? language
-}
-
 export function isSameLanguage(firstTag: string, secondTag: string): boolean {
-  return getSpokenLanguage(firstTag) === getSpokenLanguage(secondTag)
+  return getCanonicalLanguage(firstTag) === getCanonicalLanguage(secondTag)
 }
 
 export function hasVoiceFor(voices: readonly Voice[], languageTag: string): boolean {

@@ -3,17 +3,16 @@ import type { ReactElement } from 'react'
 import { uses24HourClock } from 'react-native-localize'
 import DateTimePickerModal from 'react-native-modal-datetime-picker'
 
-import type { TimePickerProps } from '../timePicker'
+import { parseTimeOfDay } from '@/utils/timeOfDay'
 
-/** A day with no daylight-saving change, on which every time of day exists. */
-const REFERENCE_DAY = '2001-01-15'
+import type { TimePickerProps } from '../timePicker'
 
 export function NativeTimePicker(props: TimePickerProps): ReactElement {
   return (
     <DateTimePickerModal
       mode="time"
       isVisible={props.isVisible}
-      date={new Date(`${REFERENCE_DAY}T${props.time}:00`)}
+      date={parseTimeOfDay(props.time)}
       accessibilityLabel={props.title}
       onConfirm={(date) => props.onConfirm(format(date, 'HH:mm'))}
       onCancel={props.onCancel}

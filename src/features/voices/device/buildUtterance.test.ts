@@ -4,6 +4,7 @@ import { buildUtterance } from './buildUtterance'
 import { listDeviceVoices } from './listDeviceVoices'
 
 const ANDROID_VOICES = {
+  'cmn-cn-x-ccd-local': 'cmn-CN',
   'en-au-x-aub-local': 'en-AU',
   'en-gb-x-gbb-local': 'en-GB',
   'en-us-x-iob-network': 'en-US',
@@ -24,6 +25,7 @@ test.each<[string, Partial<VoiceOptions>, string, string | null]>([
   ['a Samsung voice by gender', { gender: 'male' }, 'fr', 'fr-FR-SMTm00'],
   ['an older Google voice by gender', { gender: 'male' }, 'ru', 'ru-ru-x-dfc#male_1-local'],
   ['the voice chosen by ear', { voiceName: 'unknown-voice' }, 'no', 'unknown-voice'],
+  ['a Mandarin voice for Chinese', { gender: 'male' }, 'zh', 'cmn-cn-x-ccd-local'],
   ['the default if the gender is unknown', { gender: 'male' }, 'nb', null],
   ['the default without a preference', {}, 'en', null],
   [
