@@ -1,7 +1,7 @@
 import { createServices } from '@/services/createServices'
 import { MINUTE_MS } from '@/utils/duration'
 
-import { loginCode } from '../dev/fixtures/accounts.json'
+import { LOGIN_CODE } from '../dev/fixtureServer/fixtures'
 import { createTestPlatform } from './createTestPlatform'
 import { createEnvironment, type Environment } from './startSync'
 
@@ -29,10 +29,15 @@ export async function startApp(
     async signIn(accountName = 'default') {
       const { phone, password } = server.getAccount(accountName).fixture
       await services.auth.requestCode(phone)
-      await services.auth.submitCode(loginCode)
+      await services.auth.submitCode(LOGIN_CODE)
       if (password) await services.auth.submitPassword(password)
       await clock.advanceUntil(() => services.account.state.getState().services !== null)
       return getAccount()
+    },
+    /** Ends the default account's session at Telegram, and waits until its services have closed. */
+    async revokeSession() {
+      server.getAccount().revokeSessions()
+      await clock.advanceUntil(() => services.account.state.getState().services === null)
     },
     /** Selects the chats in this order, and waits for their posts. */
     async selectSources(titles: string[]) {

@@ -19,7 +19,7 @@ const REPLACED_DELAY_MS = 30 * SECOND_MS
 export const SESSION_END_CODES = ['tokenInvalid', 'sessionExpired', 'sessionRevoked'] as const
 export type SessionEndCode = (typeof SESSION_END_CODES)[number]
 
-export interface Credentials {
+export interface SessionCredentials {
   getToken(): string
   renewToken(token: string): void
   endSession(code: SessionEndCode): void
@@ -49,7 +49,7 @@ interface Attempt {
 
 export function createConnection(
   { platform, session, onClose }: Pick<AccountContext, 'platform' | 'session' | 'onClose'>,
-  credentials: Credentials
+  credentials: SessionCredentials
 ): Connection {
   const { clock, network, system } = platform
   const state = createStore<ConnectionState>(() => ({ status: 'idle' }))

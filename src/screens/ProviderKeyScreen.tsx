@@ -10,7 +10,7 @@ import { useStore } from 'zustand'
 import { Button, Card, ConfirmSheet, Row, Screen, useSnackbar } from '@/components'
 import { CloudError } from '@/features/voices/cloud/CloudError'
 import { formatFailure } from '@/features/voices/formatVoice'
-import { createKeyFormSchema, type Credentials } from '@/features/voices/providerKey'
+import { createKeyFormSchema, type ProviderCredentials } from '@/features/voices/providerKey'
 import type { RootStackParamList } from '@/navigation/types'
 import { useAccountServices, useServices } from '@/services/ServicesContext'
 
@@ -36,7 +36,7 @@ export function ProviderKeyScreen(): ReactElement {
   const { isDirty } = formState
   // Null removes the key. `gcTime` keeps the key out of the mutation cache once the screen closes.
   const { mutate, error, isPending, isSuccess } = useMutation({
-    mutationFn: (credentials: Credentials | null) =>
+    mutationFn: (credentials: ProviderCredentials | null) =>
       credentials ? cloudClient.checkKey(engine, credentials) : providerKeys.remove(engine),
     onSuccess: (_, credentials) =>
       showSnackbar({

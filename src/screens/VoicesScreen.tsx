@@ -8,7 +8,7 @@ import { CLOUD_ENGINE_IDS, type CloudEngineId } from '@/features/voices/types'
 
 import { ProfileList } from './voices/ProfileList'
 import { ProviderKeyRow } from './voices/ProviderKeyRow'
-import { useCharacterUsage } from './voices/useCharacterUsage'
+import { useCharacterUsageText } from './voices/useCharacterUsageText'
 
 export function VoicesScreen(): ReactElement {
   const { t } = useTranslation()
@@ -38,6 +38,6 @@ export function VoicesScreen(): ReactElement {
 
 function ProviderRow({ engine }: { engine: CloudEngineId }): ReactElement {
   const { t } = useTranslation()
-  const usage = useCharacterUsage(engine)
+  const usage = useCharacterUsageText(engine)
   return <ProviderKeyRow engine={engine} title={t(`voices.engines.${engine}`)} subtitle={usage} />
 }

@@ -40,11 +40,6 @@ async function startWithHeardPost() {
   return app
 }
 
-async function revokeSession({ server, clock, services }: TestApp) {
-  server.getAccount().revokeSessions()
-  await clock.advanceUntil(() => services.account.state.getState().services === null)
-}
-
 describe('after the phone slept past an auto-delete time', () => {
   async function hearPostAndSleep() {
     const app = await startWithHeardPost()
@@ -95,7 +90,7 @@ describe('after the phone slept past an auto-delete time', () => {
 describe('after Telegram revoked the session', () => {
   async function hearPostAndRevoke() {
     const app = await startWithHeardPost()
-    await revokeSession(app)
+    await app.revokeSession()
     return app
   }
 
@@ -141,7 +136,7 @@ describe('after Telegram revoked the session', () => {
   test('a failure to read the data leaves the user at Sign-in', async () => {
     const app = await startWithHeardPost()
     jest.spyOn(app.platform.keyValueStore, 'getMany').mockRejectedValue(new Error('I/O'))
-    await revokeSession(app)
+    await app.revokeSession()
     expect(app.services.account.state.getState().loadError).toBeNull()
   })
 
@@ -159,7 +154,7 @@ describe('after Telegram revoked the session', () => {
     await clock.advance(0)
     expect(account.posts.state.getState().excludedCount).toBe(1)
 
-    await revokeSession(app)
+    await app.revokeSession()
     await clock.advance(DAY_MS)
     const { player } = await app.signIn()
 

@@ -1,8 +1,7 @@
 import { MINUTE_MS } from '@/utils/duration'
 
 import { startApp, startAppWithSources, type TestApp } from '../../test/startApp'
-
-const WORLD_BRIEFING_ID = -1000000001001
+import { WORLD_BRIEFING } from '../../test/startSync'
 
 async function startAppAfterListening() {
   const app = await startAppWithSources()
@@ -14,11 +13,6 @@ async function startAppAfterListening() {
 
 function listAccountKeys({ platform }: TestApp) {
   return [...platform.keyValueStore.records.keys()].filter((key) => key.startsWith('account/'))
-}
-
-async function revokeSession({ server, clock, services }: TestApp) {
-  server.getAccount().revokeSessions()
-  await clock.advanceUntil(() => services.account.state.getState().services === null)
 }
 
 test('a finished post, its history, stats and reaction are stored in one transaction', async () => {
@@ -98,15 +92,15 @@ describe('after Telegram revokes the session', () => {
   test('the same account keeps its queue', async () => {
     const app = await startAppWithSources()
     const { queuedCount } = app.account.posts.state.getState()
-    await revokeSession(app)
+    await app.revokeSession()
     const { posts, sources } = await app.signIn()
     expect(posts.state.getState().queuedCount).toBe(queuedCount)
-    expect(sources.get(WORLD_BRIEFING_ID)?.selected).toBe(true)
+    expect(sources.get(WORLD_BRIEFING)?.selected).toBe(true)
   })
 
   test('another account starts empty', async () => {
     const app = await startAppAfterListening()
-    await revokeSession(app)
+    await app.revokeSession()
     const { posts, history } = await app.signIn('password')
     expect(posts.listAll()).toEqual([])
     expect(history.state.getState().chats).toEqual([])

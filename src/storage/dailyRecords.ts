@@ -36,7 +36,7 @@ export async function loadDailyRecords<Value>(
     [-2, -1, 0, 1, 2].map((dayOffset) => getDateKey(nowMs + dayOffset * DAY_MS))
   )
 
-  async function load(dateKey: string): Promise<void> {
+  async function loadDay(dateKey: string): Promise<void> {
     const value = await storage.get(prefix + dateKey, schema)
     if (!loadedValues.has(dateKey)) loadedValues.set(dateKey, value)
   }
@@ -44,7 +44,7 @@ export async function loadDailyRecords<Value>(
   const update: DailyRecords<Value>['update'] = (dateKey, getValue) => {
     if (storedDateKeys.has(dateKey) && !loadedValues.has(dateKey)) {
       // The phone's date was set back to an earlier day, whose record must not be overwritten.
-      load(dateKey).then(() => update(dateKey, getValue), platform.crashReporter.reportError)
+      loadDay(dateKey).then(() => update(dateKey, getValue), platform.crashReporter.reportError)
       return
     }
     const value = getValue(loadedValues.get(dateKey))

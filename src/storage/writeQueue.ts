@@ -45,7 +45,7 @@ export function createWriteQueue({
     }
   }
 
-  async function drain(): Promise<void> {
+  async function drainQueue(): Promise<void> {
     let failureCount = 0
     while (pendingChanges.size > 0) {
       try {
@@ -69,7 +69,7 @@ export function createWriteQueue({
       pendingChanges.delete(key)
       pendingChanges.set(key, json)
       // Starting in a microtask gathers the rest of the caller's changes into the transaction.
-      drainPromise ??= Promise.resolve().then(drain)
+      drainPromise ??= Promise.resolve().then(drainQueue)
     },
     flush: () => drainPromise ?? Promise.resolve(),
     async discard(prefix) {

@@ -14,14 +14,14 @@ export interface Command {
   toString(): string
 }
 
-type Definition = fc.WeightedArbitrary<Pick<Command, 'run' | 'toString'>>
+type CommandDefinition = fc.WeightedArbitrary<Pick<Command, 'run' | 'toString'>>
 
-function define<Argument>(
+function defineCommand<Argument>(
   name: string,
   weight: number,
   argumentArbitrary: fc.Arbitrary<Argument>,
   run: (world: World, argument: Argument) => void
-): Definition {
+): CommandDefinition {
   const arbitrary = argumentArbitrary.map((argument) => ({
     run: (world: World) => run(world, argument),
     toString: () => `${name}(${JSON.stringify(argument)})`,
@@ -63,41 +63,46 @@ function pickServerPost(world: World, postIndex: number) {
 const controlName = fc.constantFrom('toggle', 'pause', 'stop', 'next', 'previous')
 
 const CONTROLS = [
-  define('play', 12, none, (world) => world.getAccount().player.play()),
-  define('press', 8, fc.tuple(controlName, fc.boolean()), (world, [command, isHeadsetKey]) => {
-    if (command === 'next') allowSkip(world)
-    if (isHeadsetKey) world.getPlatform().mediaSession.emit({ type: 'command', command })
-    else world.getAccount().player[command]()
-    if (command === 'previous') allowReplay(world)
-  }),
-  define('skipChannel', 2, none, (world) => {
+  defineCommand('play', 12, none, (world) => world.getAccount().player.play()),
+  defineCommand(
+    'press',
+    8,
+    fc.tuple(controlName, fc.boolean()),
+    (world, [command, isHeadsetKey]) => {
+      if (command === 'next') allowSkip(world)
+      if (isHeadsetKey) world.getPlatform().mediaSession.emit({ type: 'command', command })
+      else world.getAccount().player[command]()
+      if (command === 'previous') allowReplay(world)
+    }
+  ),
+  defineCommand('skipChannel', 2, none, (world) => {
     allowSkip(world)
     world.getAccount().player.skipChannel()
   }),
-  define('playPost', 2, index, (world, postIndex) => {
+  defineCommand('playPost', 2, index, (world, postIndex) => {
     const { player, posts } = world.getAccount()
     const post = pickItem(posts.listAll(), postIndex)
     if (post) player.playPost(post)
     if (post) allowReplay(world)
   }),
-  define('skipPost', 1, index, (world, postIndex) => {
+  defineCommand('skipPost', 1, index, (world, postIndex) => {
     const { player, posts } = world.getAccount()
     const post = pickItem(posts.listAll().filter(isQueued), postIndex)
     if (post) allowSkip(world, getReportNumber(post))
     if (post) player.skipPost(post)
   }),
-  define('playFromSegment', 1, index, (world, segmentIndex) => {
+  defineCommand('playFromSegment', 1, index, (world, segmentIndex) => {
     const { player } = world.getAccount()
     const { length } = player.state.getState().segments
     if (length > 0) player.playFromSegment(segmentIndex % length)
   }),
-  define('playFullPost', 1, none, (world) => world.getAccount().player.playFullPost()),
-  define('skipBacklog', 1, fc.tuple(chatId, fc.boolean()), (world, [id, isUndone]) => {
+  defineCommand('playFullPost', 1, none, (world) => world.getAccount().player.playFullPost()),
+  defineCommand('skipBacklog', 1, fc.tuple(chatId, fc.boolean()), (world, [id, isUndone]) => {
     const { undo } = world.getAccount().sync.skipBacklog(id)
     if (isUndone) undo()
     else dismissReports(world, (report) => report.chatId === id)
   }),
-  define('testVoice', 1, none, (world) => {
+  defineCommand('testVoice', 1, none, (world) => {
     void world.getAccount().sampleSpeaker.speak({ text: 'This is a sample.' })
   }),
 ]
@@ -109,16 +114,16 @@ const sleepLimit = fc.constantFrom(
 )
 
 const SETTINGS = [
-  define('setSleepTimer', 1, sleepLimit, (world, limit) =>
+  defineCommand('setSleepTimer', 1, sleepLimit, (world, limit) =>
     world.getServices().modeSettings.setState(limit)
   ),
-  define('setMode', 1, fc.constantFrom('continuous', 'batch'), (world, mode) =>
+  defineCommand('setMode', 1, fc.constantFrom('continuous', 'batch'), (world, mode) =>
     world.getServices().modeSettings.setState({ mode, batchSize: 5 })
   ),
-  define('setHeadlines', 1, fc.boolean(), (world, isHeadlinesOnly) =>
+  defineCommand('setHeadlines', 1, fc.boolean(), (world, isHeadlinesOnly) =>
     world.getServices().readingRules.setState({ isHeadlinesOnly })
   ),
-  define(
+  defineCommand(
     'setVoice',
     3,
     fc.record({ engine: fc.constantFrom('device', 'cloudA'), rate: fc.constantFrom(1, 2) }),
@@ -127,18 +132,18 @@ const SETTINGS = [
       profiles.update(profiles.getActive().id, changes)
     }
   ),
-  define('selectSources', 1, fc.shuffledSubarray([...CHAT_IDS]), (world, chatIds) =>
+  defineCommand('selectSources', 1, fc.shuffledSubarray([...CHAT_IDS]), (world, chatIds) =>
     world.selectSources(chatIds)
   ),
 ]
 
 const SYSTEM_EVENTS = [
-  define('call', 3, fc.boolean(), (world, isStarting) => {
+  defineCommand('call', 3, fc.boolean(), (world, isStarting) => {
     const { mediaSession } = world.getPlatform()
     if (isStarting) mediaSession.startCall()
     else mediaSession.endCall()
   }),
-  define(
+  defineCommand(
     'mediaEvent',
     1,
     fc.constantFrom(
@@ -148,26 +153,31 @@ const SYSTEM_EVENTS = [
     ),
     (world, event) => world.getPlatform().mediaSession.emit(event)
   ),
-  define('setForeground', 1, fc.boolean(), (world, isForeground) =>
+  defineCommand('setForeground', 1, fc.boolean(), (world, isForeground) =>
     world.getPlatform().system.appState.setState({ isForeground })
   ),
-  define('backgroundFetch', 1, none, (world) => void world.getServices().runBackgroundFetch()),
+  defineCommand(
+    'backgroundFetch',
+    1,
+    none,
+    (world) => void world.getServices().runBackgroundFetch()
+  ),
 ]
 
 const TELEGRAM_EVENTS = [
-  define('publish', 5, fc.tuple(chatId, fc.boolean()), (world, [id, isPushed]) =>
+  defineCommand('publish', 5, fc.tuple(chatId, fc.boolean()), (world, [id, isPushed]) =>
     world.publish(id, isPushed)
   ),
-  define('edit', 1, index, (world, postIndex) => {
+  defineCommand('edit', 1, index, (world, postIndex) => {
     const { chat, post } = pickServerPost(world, postIndex)
     if (post) chat.edit(post.messageId, buildReportText(getReportNumber(post), true))
   }),
-  define('delete', 1, index, (world, postIndex) => {
+  defineCommand('delete', 1, index, (world, postIndex) => {
     const { chat, post } = pickServerPost(world, postIndex)
     dismissReports(world, (report) => report === post)
     if (post) chat.delete([post.messageId])
   }),
-  define('readElsewhere', 1, index, (world, postIndex) => {
+  defineCommand('readElsewhere', 1, index, (world, postIndex) => {
     const { chat, post } = pickServerPost(world, postIndex)
     if (!post) return
     dismissReports(
@@ -182,34 +192,46 @@ const TELEGRAM_EVENTS = [
 const frameDelays = fc.constantFrom<number[]>([0], [], [0, 0], [700], [0, 3000], [12_000])
 
 const FAULTS = [
-  define('setOnline', 3, fc.boolean(), (world, isOnline) => world.server.setOnline(isOnline)),
-  define('dropConnections', 1, none, (world) => world.server.dropConnections()),
-  define('disturbFrames', 3, fc.array(frameDelays, { maxLength: 12 }), (world, delays) => {
+  defineCommand('setOnline', 3, fc.boolean(), (world, isOnline) =>
+    world.server.setOnline(isOnline)
+  ),
+  defineCommand('dropConnections', 1, none, (world) => world.server.dropConnections()),
+  defineCommand('disturbFrames', 3, fc.array(frameDelays, { maxLength: 12 }), (world, delays) => {
     const remainingDelays = [...delays]
     world.server.faults.getDelays = () => remainingDelays.shift() ?? [0]
   }),
-  define(
+  defineCommand(
     'floodWait',
     2,
     fc.tuple(fc.constantFrom('reaction.send', 'posts.fetch', 'read.mark'), fc.nat(90)),
     (world, [operation, seconds]) => world.server.refuseNext(operation, 'floodWait', seconds + 1)
   ),
-  define('setDeviceVoice', 3, fc.constantFrom('speak', 'fail', 'hang', 'silent'), (world, name) => {
-    world.getPlatform().deviceSpeech.behavior = name
-  }),
-  define('setCloudFault', 2, fc.constantFrom(null, 'hang', 'reset', 'http500'), (world, fault) => {
-    world.cloud.fault = fault
-  }),
-  define('failWrites', 2, fc.integer({ min: 1, max: 5 }), (world, writeCount) => {
+  defineCommand(
+    'setDeviceVoice',
+    3,
+    fc.constantFrom('speak', 'fail', 'hang', 'silent'),
+    (world, name) => {
+      world.getPlatform().deviceSpeech.behavior = name
+    }
+  ),
+  defineCommand(
+    'setCloudFault',
+    2,
+    fc.constantFrom(null, 'hang', 'reset', 'http500'),
+    (world, fault) => {
+      world.cloud.fault = fault
+    }
+  ),
+  defineCommand('failWrites', 2, fc.integer({ min: 1, max: 5 }), (world, writeCount) => {
     world.faults.failingWriteCount = writeCount
   }),
-  define(
+  defineCommand(
     'killAtWrite',
     4,
     fc.record({ remainingWriteCount: fc.nat(10), isWriteApplied: fc.boolean() }),
     (world, kill) => void (world.faults.kill = { ...kill })
   ),
-  define('kill', 1, none, (world) => world.kill()),
+  defineCommand('kill', 1, none, (world) => world.kill()),
 ]
 
 const waitMs = fc.oneof(

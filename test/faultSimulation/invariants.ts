@@ -44,7 +44,7 @@ export function createContinuousChecks(world: World): () => void {
     assert(silenceMs <= MAX_SILENCE_WHILE_PLAYING_MS, 'The button shows speech during silence')
   }
 
-  function checkReactionsWereEarned(): void {
+  function checkReactionsFollowHeardPosts(): void {
     for (const reaction of telegram.reactions.slice(checkedReactionCount)) {
       const reportNumber = findReportNumber(world, reaction)
       assert(model.fullyHeard.has(reportNumber), `Unheard report ${reportNumber} got a reaction`)
@@ -56,7 +56,7 @@ export function createContinuousChecks(world: World): () => void {
     assert(!model.hasOverlap, 'Two voices overlap')
     const error = world.errors.find((reported) => !(reported instanceof InjectedWriteError))
     if (error) throw new Error('The app reported an error', { cause: error })
-    checkReactionsWereEarned()
+    checkReactionsFollowHeardPosts()
     if (world.isAlive()) checkControlsMatchEngine()
   }
 }
@@ -101,7 +101,7 @@ async function checkStats(world: World, history: readonly HistoryEntry[]): Promi
   assert.equal(posts, heardCount, 'Stats and History differ in their post counts')
 }
 
-/** The checks that hold once the faults have ended and the queue has been played out. */
+/** The checks that hold once the faults have ended and the whole queue has played. */
 export async function checkFinalState(world: World): Promise<void> {
   const history = await readHistory(world)
   world.reports.forEach((report, reportNumber) => {

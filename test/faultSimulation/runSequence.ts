@@ -29,7 +29,7 @@ function restoreDefaults(world: World): void {
   for (const chatId of CHAT_IDS) world.publish(chatId)
 }
 
-/** Runs `commands`, ends the faults, plays the queue out, and throws if an invariant fails. */
+/** Runs `commands`, ends the faults, plays the whole queue, and throws if an invariant fails. */
 export async function runSequence(initialPostCount: number, commands: Command[]): Promise<void> {
   const world = await createWorld(initialPostCount)
   const { clock } = world
@@ -48,7 +48,7 @@ export async function runSequence(initialPostCount: number, commands: Command[])
     return advanceUntil(() => hasElapsed)
   }
 
-  async function playQueueOut(): Promise<void> {
+  async function playUntilQueueIsEmpty(): Promise<void> {
     const { player, posts } = world.getAccount()
     const isActive = () => isSpeechActive(player.state.getState().status)
     player.pause()
@@ -73,7 +73,7 @@ export async function runSequence(initialPostCount: number, commands: Command[])
   await world.restartIfKilled()
   restoreDefaults(world)
   checkInvariants = createContinuousChecks(world)
-  await playQueueOut()
+  await playUntilQueueIsEmpty()
 
   // The final state is read from disk, by a new process.
   world.kill()

@@ -7,7 +7,7 @@ import { createServices, type Services } from '@/services/createServices'
 import { createCloudFakes } from '../../dev/cloudFakes/createCloudFakes'
 import { GOOGLE_TEST_KEY } from '../../dev/cloudFakes/testKeys'
 import { createFixtureServer } from '../../dev/fixtureServer/createFixtureServer'
-import { loginCode } from '../../dev/fixtures/accounts.json'
+import { LOGIN_CODE } from '../../dev/fixtureServer/fixtures'
 import { createTestPlatform } from '../createTestPlatform'
 import { createVirtualClock } from '../fakes/virtualClock'
 import { createAppProcess, type Environment } from './appProcess'
@@ -133,7 +133,7 @@ export async function createWorld(initialPostCount: number) {
   appSettings.setState({ cacheLimit: CACHE_LIMIT })
   await providerKeys.save('cloudA', { apiKey: GOOGLE_TEST_KEY, region: null, valid: true })
   await auth.requestCode(telegram.fixture.phone)
-  await auth.submitCode(loginCode)
+  await auth.submitCode(LOGIN_CODE)
   await clock.advanceUntil(() => account.state.getState().services !== null)
   await clock.waitFor(getAccount().sources.refresh())
   selectSources(CHAT_IDS)

@@ -1,4 +1,4 @@
-import type { Credentials } from '@/api/connection'
+import type { SessionCredentials } from '@/api/connection'
 import type { AppContext } from '@/services/context'
 import type { ReadonlyStore } from '@/utils/store'
 
@@ -10,7 +10,7 @@ import { SIGNED_OUT_STATE, type ActiveSession, type AuthState } from './types'
 export interface Auth extends SignIn {
   state: ReadonlyStore<AuthState>
   /** The credentials stop having an effect once `session` has ended. */
-  getCredentials(session: ActiveSession): Credentials
+  getCredentials(session: ActiveSession): SessionCredentials
   /** Ends the session on the phone. The Telegram log-out follows when the network allows. */
   signOut(): Promise<void>
 }
@@ -42,7 +42,7 @@ export async function createAuth(
     getCredentials(session) {
       const isCurrent = (): boolean => state.getState().session?.id === session.id
       return {
-        getToken: () => (isCurrent() && state.getState().sessionToken) || '',
+        getToken: () => (isCurrent() ? (state.getState().sessionToken ?? '') : ''),
         renewToken(sessionToken) {
           if (isCurrent()) state.setState({ sessionToken })
         },

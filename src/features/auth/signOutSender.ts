@@ -20,7 +20,7 @@ export function startSignOutSender(platform: Platform, state: StoreApi<AuthState
   let cancelRetry: CancelTimer | undefined
   let failureCount = 0
 
-  function sendAll(): void {
+  function sendPendingSignOuts(): void {
     if (!network.status.getState().isOnline) return
     for (const signOut of state.getState().pendingSignOuts) {
       if (!signOutsInFlight.has(signOut)) void sendSignOut(signOut)
@@ -54,13 +54,16 @@ export function startSignOutSender(platform: Platform, state: StoreApi<AuthState
   function scheduleRetry(error: unknown): void {
     cancelRetry?.()
     const backoffDelayMs = getBackoffDelayMs(++failureCount, RETRY_BACKOFF)
-    cancelRetry = clock.setTimer(sendAll, Math.max(backoffDelayMs, getRetryDelayMs(error, clock)))
+    cancelRetry = clock.setTimer(
+      sendPendingSignOuts,
+      Math.max(backoffDelayMs, getRetryDelayMs(error, clock))
+    )
   }
 
   state.subscribe(({ pendingSignOuts }, previous) => {
-    if (pendingSignOuts.length > previous.pendingSignOuts.length) sendAll()
+    if (pendingSignOuts.length > previous.pendingSignOuts.length) sendPendingSignOuts()
   })
-  network.status.subscribe(sendAll)
-  system.appState.subscribe(({ isForeground }) => isForeground && sendAll())
-  sendAll()
+  network.status.subscribe(sendPendingSignOuts)
+  system.appState.subscribe(({ isForeground }) => isForeground && sendPendingSignOuts())
+  sendPendingSignOuts()
 }

@@ -40,7 +40,7 @@ export function createSleepTimer(
   let cancelTimer: CancelTimer | undefined
   let withdrawPause: (() => void) | null = null
 
-  function clear(): void {
+  function stopCountdown(): void {
     cancelTimer?.()
     withdrawPause?.()
     withdrawPause = null
@@ -48,8 +48,8 @@ export function createSleepTimer(
     state.setState(STOPPED_STATE, true)
   }
 
-  function restart(): void {
-    clear()
+  function restartCountdown(): void {
+    stopCountdown()
     const { sleepKind, sleepValue } = modeSettings.getState()
     if (sleepKind === 'count') state.setState({ remainingPostCount: sleepValue })
     if (sleepKind === 'minutes') {
@@ -63,18 +63,16 @@ export function createSleepTimer(
     if (deadlineMs === null || withdrawPause) return
     cancelTimer?.()
     const remainingMs = deadlineMs - clock.getMonotonicMs()
-    if (remainingMs <= 0) return expire()
+    if (remainingMs <= 0) {
+      withdrawPause = player.pauseAfterSentence()
+      return
+    }
     if (remainingMs > FADE_DURATION_MS) {
       cancelTimer = clock.setTimer(checkDeadline, remainingMs - FADE_DURATION_MS)
       return
     }
     speaker.setVolume(MIN_FADE_VOLUME + ((1 - MIN_FADE_VOLUME) * remainingMs) / FADE_DURATION_MS)
     cancelTimer = clock.setTimer(checkDeadline, Math.min(FADE_STEP_MS, remainingMs))
-  }
-
-  function expire(): void {
-    if (player.state.getState().status === 'playing') withdrawPause = player.pauseAfterSentence()
-    else player.pause()
   }
 
   function countHeardPost(): void {
@@ -84,9 +82,11 @@ export function createSleepTimer(
     else state.setState({ remainingPostCount: remainingPostCount - 1 })
   }
 
-  player.events.subscribe((event) => (event === 'playRequested' ? restart() : countHeardPost()))
+  player.events.subscribe((event) =>
+    event === 'playRequested' ? restartCountdown() : countHeardPost()
+  )
   player.state.subscribe((current, previous) => {
-    if (isSessionRunning(previous) && !isSessionRunning(current)) clear()
+    if (isSessionRunning(previous) && !isSessionRunning(current)) stopCountdown()
     // The system can delay a timer while the screen is off; speech events still arrive.
     else if (current.segmentIndex !== previous.segmentIndex) checkDeadline()
   })
@@ -94,7 +94,7 @@ export function createSleepTimer(
     modeSettings.subscribe((current, previous) => {
       const hasChanged =
         current.sleepKind !== previous.sleepKind || current.sleepValue !== previous.sleepValue
-      if (hasChanged && isSessionRunning(player.state.getState())) restart()
+      if (hasChanged && isSessionRunning(player.state.getState())) restartCountdown()
     })
   )
 

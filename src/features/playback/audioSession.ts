@@ -40,7 +40,7 @@ export function createAudioSession(
       avatars.getUri(source).then((uri) => {
         if (artwork?.chatId !== chatId) return
         artwork = { chatId, uri }
-        synchronize()
+        updateMediaSession()
       }, crashReporter.reportError)
     }
     return artwork?.chatId === chatId ? artwork.uri : null
@@ -59,7 +59,7 @@ export function createAudioSession(
     return { title, subtitle, artworkUri: getArtworkUri(post.chatId), isPlaying }
   }
 
-  function synchronize(): void {
+  function updateMediaSession(): void {
     if (pendingActivation || phase === 'inactive') return
     const { status } = state.getState()
     if (status === 'idle' && !isSamplePlaying) {
@@ -86,11 +86,11 @@ export function createAudioSession(
     })
     pendingActivation = null
     if (isGranted) phase = 'running'
-    synchronize()
+    updateMediaSession()
     return isGranted
   }
 
-  state.subscribe(synchronize)
+  state.subscribe(updateMediaSession)
 
   return {
     isRunning: () => phase === 'running',
@@ -101,7 +101,7 @@ export function createAudioSession(
     },
     setSamplePlaying(isPlaying) {
       isSamplePlaying = isPlaying
-      synchronize()
+      updateMediaSession()
     },
   }
 }

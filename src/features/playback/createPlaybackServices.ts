@@ -12,7 +12,7 @@ import type { SampleSpeaker } from '@/features/voices/createSampleSpeaker'
 import { createAudioSession, type AudioSessionDependencies } from './audioSession'
 import { createPlayer, type PlayerDependencies } from './createPlayer'
 import { handleMediaEvent } from './mediaEvents'
-import { createNarrator, type NarratorDependencies } from './narrator'
+import { createSpeechDriver, type SpeechDriverDependencies } from './speechDriver'
 import { createPlaylist, type PlaylistDependencies } from './playlist'
 import { estimatePlayTimeSec, type PlayTimeDependencies } from './playTime'
 import { loadPosition } from './position'
@@ -29,7 +29,7 @@ export interface PlaybackServices {
 
 type Dependencies = AudioSessionDependencies &
   BatchNotifierDependencies &
-  NarratorDependencies &
+  SpeechDriverDependencies &
   PlayerDependencies &
   PlaylistDependencies &
   PlayTimeDependencies &
@@ -73,7 +73,7 @@ export async function createPlaybackServices(
     state,
     playlist,
     audioSession,
-    narrator: createNarrator(dependencies, playlist),
+    speechDriver: createSpeechDriver(dependencies, playlist),
     recorder: createPostRecorder(dependencies),
   })
   const sleepTimer = createSleepTimer({ ...dependencies, player })

@@ -8,7 +8,7 @@ import { MINUTE_MS, SECOND_MS } from '@/utils/duration'
 import { createEmitter } from '@/utils/emitter'
 
 import type { AudioSession } from './audioSession'
-import type { NarrationListener, Narrator } from './narrator'
+import type { SpeechDriverListener, SpeechDriver } from './speechDriver'
 import type { Playlist } from './playlist'
 import { isSamePost } from './position'
 import type { Playback, PostRecorder } from './postRecorder'
@@ -25,7 +25,7 @@ export type PlayerDependencies = AccountContext & { speaker: Speaker; sync: Pick
 export interface PlayerParts {
   state: StoreApi<PlayerState>
   playlist: Playlist
-  narrator: Narrator
+  speechDriver: SpeechDriver
   recorder: PostRecorder
   audioSession: AudioSession
 }
@@ -33,7 +33,7 @@ export interface PlayerParts {
 /** The transport: the state machine behind every control. */
 export function createPlayer(
   dependencies: PlayerDependencies,
-  { state, playlist, narrator, recorder, audioSession }: PlayerParts
+  { state, playlist, speechDriver, recorder, audioSession }: PlayerParts
 ): Player {
   const { platform, i18n, modeSettings, readingRules, speaker, sync, onClose } = dependencies
   const events = createEmitter<PlayerEvent>()
@@ -45,8 +45,8 @@ export function createPlayer(
   const isActive = (): boolean => isSpeechActive(state.getState().status)
   const isWaiting = (): boolean => state.getState().status === 'waiting'
 
-  function halt(changes: Partial<PlayerState> = {}): void {
-    narrator.stop()
+  function haltPlayback(changes: Partial<PlayerState> = {}): void {
+    speechDriver.stop()
     cancelWait?.()
     isPauseRequested = false
     const { post, status } = state.getState()
@@ -54,12 +54,14 @@ export function createPlayer(
     state.setState({ status: haltedStatus, isInterrupted: false, ...changes })
   }
 
-  const pause = (): void => halt()
-  const stop = (): void => halt({ status: 'idle' })
+  const pause = (): void => haltPlayback()
+  const stop = (): void => haltPlayback({ status: 'idle' })
 
   function interrupt(): void {
     const { post, isInterrupted } = state.getState()
-    halt({ isInterrupted: post !== null && !isPauseRequested && (isInterrupted || isActive()) })
+    haltPlayback({
+      isInterrupted: post !== null && !isPauseRequested && (isInterrupted || isActive()),
+    })
   }
 
   function waitForPosts(): void {
@@ -74,10 +76,10 @@ export function createPlayer(
     const nextPost = canContinue ? playlist.getNextPost() : null
     hasPreviousPostFailed = nextPost !== null
     if (nextPost) changeTrack(() => playlist.moveToPost(nextPost))
-    else halt({ error: 'speechFailed' })
+    else haltPlayback({ error: 'speechFailed' })
   }
 
-  const trackListener: NarrationListener = {
+  const trackListener: SpeechDriverListener = {
     onSegmentStart: () => state.setState({ status: 'playing' }),
     onFinish: () => changeTrack(finishTrack),
     onStopped: speak,
@@ -89,21 +91,21 @@ export function createPlayer(
     if (isPauseRequested) return pause()
     cancelWait?.()
     state.setState({ status: 'preparing', error: null })
-    if (audioSession.isRunning()) startNarration()
+    if (audioSession.isRunning()) startSpeech()
     else void audioSession.activate().then(handleActivation)
   }
 
-  function startNarration(): void {
+  function startSpeech(): void {
     cancelWait?.()
     if (state.getState().isInterrupted) state.setState({ isInterrupted: false })
-    if (playlist.getTrack()) narrator.speakTrack(trackListener)
+    if (playlist.getTrack()) speechDriver.speakTrack(trackListener)
     else if (sync.state.getState().isFetching) waitForFetch()
     else announceCaughtUp()
   }
 
   function announceCaughtUp(): void {
     cancelWait?.()
-    narrator.speakMessage(i18n.t('player.caughtUp'), caughtUpListener)
+    speechDriver.speakMessage(i18n.t('player.caughtUp'), caughtUpListener)
   }
 
   /** An empty queue is not yet "caught up" while posts may be about to arrive. */
@@ -118,11 +120,11 @@ export function createPlayer(
 
   /** Several commands can await one activation; only the state at its end counts. */
   function handleActivation(isGranted: boolean): void {
-    if (!isActive() || narrator.isSpeaking()) return
+    if (!isActive() || speechDriver.isSpeaking()) return
     if (!isGranted) {
-      halt({ error: 'focusRefused', isInterrupted: state.getState().isInterrupted })
+      haltPlayback({ error: 'focusRefused', isInterrupted: state.getState().isInterrupted })
     } else if (audioSession.isRunning()) {
-      startNarration()
+      startSpeech()
     }
   }
 
@@ -130,7 +132,7 @@ export function createPlayer(
   function changeTrack(move?: () => void): void {
     isChangingTrack = true
     try {
-      narrator.stop()
+      speechDriver.stop()
       move?.()
       playlist.reload()
     } finally {
@@ -150,7 +152,7 @@ export function createPlayer(
   }
 
   function describePlayback(post: Post, listenedMs: number): Playback {
-    return { post, listenedMs, engine: narrator.getEngine() }
+    return { post, listenedMs, engine: speechDriver.getEngine() }
   }
 
   function finishTrack(): void {
@@ -197,7 +199,7 @@ export function createPlayer(
 
   return {
     state,
-    word: narrator.word,
+    word: speechDriver.word,
     events,
     play,
     pause,
@@ -240,7 +242,7 @@ export function createPlayer(
     holdSpeech() {
       if (!isActive() || !playlist.getTrack()) return
       if (isPauseRequested) return pause()
-      narrator.stop()
+      speechDriver.stop()
       cancelWait?.()
       cancelWait = platform.clock.setTimer(interrupt, HOLD_TIMEOUT_MS)
       state.setState({ status: 'preparing', isInterrupted: true })

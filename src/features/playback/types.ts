@@ -66,7 +66,10 @@ export interface Player {
   playFromSegment(segmentIndex: number): void
   /** Speaks all of the loaded post although Headlines is on. */
   playFullPost(): void
-  /** Pauses when the current sentence ends. Returns a function that withdraws the request. */
+  /**
+   * Pauses when the current sentence ends, or at once if none is sounding. Returns a function that
+   * withdraws the request.
+   */
   pauseAfterSentence(): () => void
   /** Pauses until `resumeAfterInterruption`. */
   interrupt(): void

@@ -40,7 +40,7 @@ export async function loadReactionOutbox(context: SyncContext): Promise<Reaction
   const reactions = new Map(records.map((reaction) => [getPostKey(reaction), reaction]))
   const state = createStore(() => ({ isAccountFrozen: false }))
   const settlements = createEmitter<ReactionSettlement>()
-  const task = createConnectedTask(context, sendAll)
+  const task = createConnectedTask(context, sendReactions)
   let lastSequence = records.at(-1)?.sequence ?? 0
   let isStarted = false
 
@@ -71,7 +71,7 @@ export async function loadReactionOutbox(context: SyncContext): Promise<Reaction
     if (remainingMs > 0) await sleep(clock, remainingMs)
   }
 
-  function settle(postKey: string, isSent: boolean): void {
+  function settleReaction(postKey: string, isSent: boolean): void {
     reactions.delete(postKey)
     storage.remove(KEY_PREFIX + postKey)
     posts.update(postKey, { reactionPending: false, reactionSent: isSent })
@@ -96,16 +96,19 @@ export async function loadReactionOutbox(context: SyncContext): Promise<Reaction
     }
   }
 
-  async function sendAll(): Promise<void> {
+  async function sendReactions(): Promise<void> {
     if (!isStarted) return
     for (const [postKey, reaction] of reactions) {
       await waitForPause()
       try {
         // Turning auto-reaction off also withdraws the reactions that are still waiting.
-        settle(postKey, isReactionEnabled(reaction.chatId) && (await sendReaction(reaction)))
+        settleReaction(
+          postKey,
+          isReactionEnabled(reaction.chatId) && (await sendReaction(reaction))
+        )
       } catch (error) {
         if (isFinalRefusal(error)) {
-          settle(postKey, false)
+          settleReaction(postKey, false)
           continue
         }
         if (getErrorCode(error) === 'internalError') moveToEnd(postKey, reaction)

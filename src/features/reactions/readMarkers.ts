@@ -27,7 +27,7 @@ export async function loadReadMarkers(context: SyncContext): Promise<ReadMarkers
   const records = await storage.listValues(KEY_PREFIX, finishedSchema)
   const finishedIds = new Map(records.map((record) => [record.chatId, record.messageId]))
   const postponements = new Map<number, CancelTimer>()
-  const task = createConnectedTask(context, sendAll)
+  const task = createConnectedTask(context, sendMarkers)
 
   function recordFinished(chatId: number, messageId: number): void {
     if (!modeSettings.getState().markRead) return
@@ -68,7 +68,7 @@ export async function loadReadMarkers(context: SyncContext): Promise<ReadMarkers
     sources.update(chatId, { lastReadMessageId })
   }
 
-  async function sendAll(): Promise<void> {
+  async function sendMarkers(): Promise<void> {
     if ([...finishedIds.keys()].every((chatId) => getDueMarker(chatId) === null)) return
     await sleep(platform.clock, READ_MARKER_DEBOUNCE_MS)
     for (const chatId of finishedIds.keys()) {

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla'
 import type { AccountContext } from '@/services/context'
 import type { ReadonlyStore } from '@/utils/store'
 
-import type { CloudFailure } from './cloud/CloudError'
+import type { CloudSoundFailure } from './cloud/CloudError'
 import type { CloudClient } from './cloud/createCloudClient'
 import { speakCloudSample } from './cloud/speakCloudSample'
 import { buildUtterance } from './device/buildUtterance'
@@ -21,10 +21,10 @@ export interface Sample {
   profile?: VoiceOptions
 }
 
-export type SampleFailure = CloudFailure | 'audioBusy' | 'playbackFailed'
+export type SampleFailure = CloudSoundFailure | 'audioBusy'
 export type SampleOutcome = 'finished' | 'stopped' | SampleFailure
 
-/** The player owns the media session, and lends it for the length of a sample. */
+/** The player owns the media session, so a sample acquires it through the player. */
 export interface SampleAudioSession {
   /** Pauses the player and activates the media session. Resolves to false if the system refuses. */
   acquire(): Promise<boolean>
@@ -57,7 +57,7 @@ export function createSampleSpeaker(dependencies: Dependencies): SampleSpeaker {
   let audioSession: SampleAudioSession | null = null
   let current: ActiveSample | null = null
 
-  function finish(outcome: SampleOutcome): void {
+  function finishSample(outcome: SampleOutcome): void {
     if (!current) return
     const { sound, resolve } = current
     current = null
@@ -74,8 +74,8 @@ export function createSampleSpeaker(dependencies: Dependencies): SampleSpeaker {
     const listener = {
       onStart: () => state.setState({ status: 'speaking' }),
       onWord: () => {},
-      onFinish: () => finish('finished'),
-      onError: finish,
+      onFinish: () => finishSample('finished'),
+      onError: finishSample,
     }
 
     // As with a post, the device speaks a language that the provider lacks.
@@ -86,18 +86,18 @@ export function createSampleSpeaker(dependencies: Dependencies): SampleSpeaker {
     const utterance = buildUtterance({ text, language }, voices.device, profile, 1)
     return speakUtterance(platform, utterance, {
       ...listener,
-      onError: () => finish('playbackFailed'),
+      onError: () => finishSample('playbackFailed'),
     })
   }
 
-  async function start(sample: Sample, activeSample: ActiveSample): Promise<void> {
+  async function startSample(sample: Sample, activeSample: ActiveSample): Promise<void> {
     const isGranted = await audioSession?.acquire().catch(() => false)
     if (current !== activeSample) return
     if (isGranted) activeSample.sound = startSound(sample)
-    else finish('audioBusy')
+    else finishSample('audioBusy')
   }
 
-  const stop = (): void => finish('stopped')
+  const stop = (): void => finishSample('stopped')
   dependencies.onClose(stop)
   dependencies.onClose(
     platform.mediaSession.subscribe(({ type }) => {
@@ -112,7 +112,7 @@ export function createSampleSpeaker(dependencies: Dependencies): SampleSpeaker {
       return new Promise((resolve) => {
         current = { sound: null, resolve }
         state.setState({ status: 'preparing' })
-        void start(sample, current)
+        void startSample(sample, current)
       })
     },
     stop,

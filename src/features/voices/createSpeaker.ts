@@ -1,7 +1,7 @@
 import type { Segment } from '@/features/speech/types'
 import type { AccountContext } from '@/services/context'
 
-import type { CloudFailure } from './cloud/CloudError'
+import type { CloudSoundFailure } from './cloud/CloudError'
 import type { CloudVoice } from './cloud/createCloudVoice'
 import type { VoiceNotices } from './createVoiceNotices'
 import { buildUtterance } from './device/buildUtterance'
@@ -45,7 +45,7 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
     cloudVoice.expectSpeech(null, 0)
   }
 
-  function fallBack(speech: Speech, failure: CloudFailure | 'playbackFailed'): void {
+  function fallBack(speech: Speech, failure: CloudSoundFailure): void {
     const { engine } = profiles.getActive()
     speech.hasFallenBack = true
     if (engine === 'device' || failure === 'playbackFailed') return
@@ -110,7 +110,7 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
     speech.listener.onError(failure)
   }
 
-  function followSound(speech: Speech, engine: EngineId): Omit<SoundListener, 'onError'> {
+  function createSoundListener(speech: Speech, engine: EngineId): Omit<SoundListener, 'onError'> {
     const { startIndex } = speech.request
     return {
       onStart() {
@@ -128,7 +128,7 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
   function speakInCloud(speech: Speech): Sound | null {
     if (speech.hasFallenBack) return null
     return cloudVoice.speakSegment(speech.request, volume, {
-      ...followSound(speech, profiles.getActive().engine),
+      ...createSoundListener(speech, profiles.getActive().engine),
       onError(failure) {
         if (!reportSilence(speech)) return
         fallBack(speech, failure)
@@ -144,7 +144,7 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
     // The engine is still asked: it can have a voice that it does not list.
     if (isVoiceMissing) voiceNotices.raise({ type: 'deviceVoiceMissing', language })
     return speakUtterance(platform, buildUtterance(segment, voices, profiles.getActive(), volume), {
-      ...followSound(speech, 'device'),
+      ...createSoundListener(speech, 'device'),
       onError() {
         if (!reportSilence(speech)) return
         if (isVoiceMissing) handleMissingVoice(speech, segment)

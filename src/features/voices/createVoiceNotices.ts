@@ -25,7 +25,7 @@ export function createVoiceNotices(context: AccountContext & VoiceSettings): Voi
   const raisedNotices = new Set<string>()
   const dismiss = (): void => state.setState({ notice: null })
 
-  /** After the user has changed something, the same failure is news again. */
+  /** After a change of key or voice, the same notice can be raised again. */
   function reset(): void {
     raisedNotices.clear()
     dismiss()

@@ -16,7 +16,7 @@ export const providerKeySchema = z.object({
 })
 
 export type ProviderKey = z.infer<typeof providerKeySchema>
-export type Credentials = Pick<ProviderKey, 'apiKey' | 'region'>
+export type ProviderCredentials = Pick<ProviderKey, 'apiKey' | 'region'>
 
 export interface KeyForm {
   apiKey: string
@@ -24,7 +24,9 @@ export interface KeyForm {
 }
 
 /** Accepts what people paste: a key with a line break after it, or "West Europe". */
-export function createKeyFormSchema(engine: CloudEngineId): z.ZodType<Credentials, KeyForm> {
+export function createKeyFormSchema(
+  engine: CloudEngineId
+): z.ZodType<ProviderCredentials, KeyForm> {
   const azureRegion = z
     .string()
     .normalize('NFKC')

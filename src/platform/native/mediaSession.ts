@@ -6,9 +6,9 @@ import { createTaskQueue } from '@/utils/taskQueue'
 import type { CrashReporter } from '../crashReporter'
 import type { MediaEvent, MediaSession, NowPlaying } from '../mediaSession'
 import type { AudioOutput } from './audioOutput'
-import { setWakeLockHeld } from './clock'
 import { createMediaControls } from './mediaControls'
 import { observeMediaEvents } from './mediaEvents'
+import { setWakeLockHeld } from './wakeLock'
 
 export function createMediaSession(
   output: AudioOutput,

@@ -8,7 +8,7 @@ import type { CloudEngineId } from '@/features/voices/types'
 import { useServices } from '@/services/ServicesContext'
 import { SPACING } from '@/theme'
 
-import { useCharacterUsage } from '../voices/useCharacterUsage'
+import { useCharacterUsageText } from '../voices/useCharacterUsageText'
 
 const CONSOLE_URLS: Record<CloudEngineId, string> = {
   cloudA: 'https://console.cloud.google.com/apis/library/texttospeech.googleapis.com',
@@ -21,7 +21,7 @@ type KeyDirectionsProps = { engine: CloudEngineId }
 export function KeyDirections({ engine }: KeyDirectionsProps): ReactElement {
   const { t } = useTranslation()
   const { system, crashReporter } = useServices().platform
-  const usage = useCharacterUsage(engine)
+  const usage = useCharacterUsageText(engine)
 
   return (
     <>

@@ -5,7 +5,7 @@ import { Controller, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { IconButton, TextField } from '@/components'
-import type { Credentials, KeyForm } from '@/features/voices/providerKey'
+import type { ProviderCredentials, KeyForm } from '@/features/voices/providerKey'
 import type { CloudEngineId } from '@/features/voices/types'
 
 const LITERAL_INPUT_PROPS = {
@@ -17,7 +17,7 @@ const LITERAL_INPUT_PROPS = {
 
 type KeyFieldsProps = {
   engine: CloudEngineId
-  control: Control<KeyForm, unknown, Credentials>
+  control: Control<KeyForm, unknown, ProviderCredentials>
   /** Why the last check of the key failed. */
   checkError: string | null
 }

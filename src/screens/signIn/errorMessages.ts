@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next'
 
 import type { ApiErrorCode } from '@/api/ApiError'
 
-/** The errors that concern what the user typed. They stand beside the field. */
+/** The errors that concern what the user typed. They are shown beside the field. */
 const FIELD_ERROR_CODES = [
   'phoneInvalid',
   'phoneBanned',

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query'
-import { useEffect, useState } from 'react'
 import { useStore } from 'zustand'
 
 import { ApiError, getErrorCode, type ApiErrorCode } from '@/api/ApiError'
 import { getDeadlineKey, type SignInOperation } from '@/features/auth/types'
 import { useServices } from '@/services/ServicesContext'
-import { SECOND_MS } from '@/utils/duration'
+
+import { useCountdown } from './useCountdown'
 
 export interface SignInRequest<Input> {
   send(input: Input): void
@@ -48,17 +48,4 @@ export function useSignInRequest<Input = void>(
     errorCode: error && !hasDeadline ? getErrorCode(error) : null,
     waitSec,
   }
-}
-
-function useCountdown(deadlineMs: number): number {
-  const { clock } = useServices().platform
-  const [tickCount, setTickCount] = useState(0)
-  const remainingMs = Math.max(0, deadlineMs - clock.getTimeMs())
-  const isRunning = remainingMs > 0
-
-  useEffect(() => {
-    if (isRunning) return clock.setTimer(() => setTickCount(tickCount + 1), SECOND_MS)
-  }, [clock, isRunning, tickCount])
-
-  return Math.ceil(remainingMs / SECOND_MS)
 }

@@ -25,7 +25,7 @@ export function MissingVoiceBanner({ language, onDismiss }: MissingVoiceBannerPr
   return (
     <Banner
       tone="warning"
-      // iOS lets an app open only its own page of Settings, so the user needs the way from there.
+      // iOS lets an app open only its own page of Settings, so the message gives the path to the voices.
       message={system.os === 'ios' ? t('voices.installOnIos', { problem: message }) : message}
       action={{ label: t('voices.installVoice'), onPress: openInstaller }}
       onDismiss={onDismiss}

@@ -22,6 +22,9 @@ export const FAILURE_CLASSES = {
 
 export type CloudFailure = keyof typeof FAILURE_CLASSES
 
+/** Why a cloud voice did not sound: its request failed, or the audio output did. */
+export type CloudSoundFailure = CloudFailure | 'playbackFailed'
+
 /**
  * The only error that leaves an engine. It has no `cause`, because providers' messages and axios
  * errors can contain the API key and the post's text.

@@ -2,7 +2,7 @@ import type { AppContext } from '@/services/context'
 import { SECOND_MS } from '@/utils/duration'
 
 import type { VoiceSettings } from '../loadVoiceSettings'
-import type { Credentials } from '../providerKey'
+import type { ProviderCredentials } from '../providerKey'
 import type { CloudEngineId } from '../types'
 import { selectVoice, type Voice } from '../voice'
 import { createAzureEngine } from './azureEngine'
@@ -31,7 +31,7 @@ export interface CloudClient {
    * Checks a key with a short synthesis and stores it. A refused key is stored as invalid, so that
    * it can be checked again after a fix in the provider's console, but never over a working key.
    */
-  checkKey(engine: CloudEngineId, credentials: Credentials): Promise<void>
+  checkKey(engine: CloudEngineId, credentials: ProviderCredentials): Promise<void>
 }
 
 export function createCloudClient(context: AppContext & VoiceSettings): CloudClient {
@@ -66,7 +66,7 @@ export function createCloudClient(context: AppContext & VoiceSettings): CloudCli
 
   async function runWithStoredKey<Result>(
     engine: CloudEngineId,
-    sendRequest: (credentials: Credentials) => Promise<Result>
+    sendRequest: (credentials: ProviderCredentials) => Promise<Result>
   ): Promise<Result> {
     const key = providerKeys.state.getState()[engine]
     if (!key?.valid) throw new CloudError(key ? 'keyRefused' : 'keyMissing')
@@ -81,7 +81,7 @@ export function createCloudClient(context: AppContext & VoiceSettings): CloudCli
   async function synthesize(
     engine: CloudEngineId,
     input: SynthesisInput,
-    credentials: Credentials,
+    credentials: ProviderCredentials,
     callerSignal?: AbortSignal
   ): Promise<Uint8Array> {
     const waitMs = limiters[engine].getWaitMs(0)
@@ -105,7 +105,10 @@ export function createCloudClient(context: AppContext & VoiceSettings): CloudCli
     }
   }
 
-  async function fetchVoices(engine: CloudEngineId, credentials: Credentials): Promise<Voice[]> {
+  async function fetchVoices(
+    engine: CloudEngineId,
+    credentials: ProviderCredentials
+  ): Promise<Voice[]> {
     const voices = await runWithTimeout(VOICE_LIST_TIMEOUT_MS, (signal) =>
       engines[engine].listVoices({ credentials, signal })
     )
@@ -113,7 +116,7 @@ export function createCloudClient(context: AppContext & VoiceSettings): CloudCli
     return voices
   }
 
-  async function verifyKey(engine: CloudEngineId, credentials: Credentials): Promise<void> {
+  async function verifyKey(engine: CloudEngineId, credentials: ProviderCredentials): Promise<void> {
     const voices = await fetchVoices(engine, credentials)
     const voice = selectVoice(voices, KEY_CHECK_VOICE, KEY_CHECK_VOICE.language)
     if (!voice) throw new CloudError('serverError')
@@ -123,7 +126,10 @@ export function createCloudClient(context: AppContext & VoiceSettings): CloudCli
     voiceCatalog.saveCloudVoices(engine, voices)
   }
 
-  function isOtherKeyWorking(engine: CloudEngineId, { apiKey, region }: Credentials): boolean {
+  function isOtherKeyWorking(
+    engine: CloudEngineId,
+    { apiKey, region }: ProviderCredentials
+  ): boolean {
     const key = providerKeys.state.getState()[engine]
     return key !== null && key.valid && (key.apiKey !== apiKey || key.region !== region)
   }

@@ -59,7 +59,7 @@ export function createCloudHealth(
     }
   }
 
-  async function probe(probedOutage: Outage): Promise<void> {
+  async function probeProvider(probedOutage: Outage): Promise<void> {
     const { engine, voice } = probedOutage
     probedOutage.retryAtMs = Infinity
     const error = await cloudClient
@@ -104,7 +104,8 @@ export function createCloudHealth(
     },
     probeIfDue() {
       const { isOnline } = network.status.getState()
-      if (isOnline && outage && outage.retryAtMs <= clock.getMonotonicMs()) void probe(outage)
+      if (isOnline && outage && outage.retryAtMs <= clock.getMonotonicMs())
+        void probeProvider(outage)
     },
   }
 }

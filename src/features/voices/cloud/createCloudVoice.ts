@@ -6,7 +6,7 @@ import type { VoiceSettings } from '../loadVoiceSettings'
 import type { Sound, SoundListener } from '../sound'
 import { estimateSpeechMs } from '../speechTiming'
 import type { SpeechRequest, UpcomingSpeech } from '../types'
-import type { CloudFailure } from './CloudError'
+import type { CloudFailure, CloudSoundFailure } from './CloudError'
 import { createChunkScheduler, type ChunkDemand } from './createChunkScheduler'
 import { SYNTHESIS_TIMEOUT_MS, type CloudClient } from './createCloudClient'
 import { createCloudHealth } from './createCloudHealth'
@@ -21,7 +21,7 @@ const RESERVE_COUNTS: Record<keyof UpcomingSpeech, number> = { play: 0, next: 1,
 const OPENING_ORDER = ['play', 'next', 'nextChat'] as const
 
 /** The part of a post that remains to be spoken by the cloud voice. */
-interface Position {
+interface RemainingSpeech {
   phrases: readonly Phrase[]
   /** The monotonic time at which the first of `phrases` starts. */
   startMs: number
@@ -37,7 +37,7 @@ export interface CloudVoice {
   speakSegment(
     request: SpeechRequest,
     volume: number,
-    listener: SoundListener<CloudFailure | 'playbackFailed'>
+    listener: SoundListener<CloudSoundFailure>
   ): Sound | null
   prepare(upcoming: UpcomingSpeech): void
 }
@@ -51,7 +51,7 @@ export function createCloudVoice(
   const scheduler = createChunkScheduler({ ...context, health })
   let plans = new WeakMap<readonly Segment[], Phrase[]>()
   let upcoming: UpcomingSpeech = { play: null, next: null, nextChat: null }
-  let position: Position = { phrases: [], startMs: 0 }
+  let remainingSpeech: RemainingSpeech = { phrases: [], startMs: 0 }
   let isUpdatePending = false
   let isClosed = false
 
@@ -72,7 +72,7 @@ export function createCloudVoice(
     return span ? (span.endSec - span.startSec) * SECOND_MS : estimateSpeechMs(text, chunk.rate)
   }
 
-  function listDemands({ phrases, startMs }: Position, reserveCount: number): ChunkDemand[] {
+  function listDemands({ phrases, startMs }: RemainingSpeech, reserveCount: number): ChunkDemand[] {
     const demands: ChunkDemand[] = []
     let loadAtMs = startMs - LOOKAHEAD_MS
     for (const phrase of phrases) {
@@ -94,7 +94,7 @@ export function createCloudVoice(
     isUpdatePending = false
     if (isClosed) return
     health.probeIfDue()
-    scheduler.setDemands([...listDemands(position, 0), ...listOpeningDemands()])
+    scheduler.setDemands([...listDemands(remainingSpeech, 0), ...listOpeningDemands()])
   }
 
   /** Deferred, because the player stops, speaks and prepares in one synchronous run. */
@@ -103,8 +103,8 @@ export function createCloudVoice(
     isUpdatePending = true
   }
 
-  function setPosition(phrases: readonly Phrase[], delayMs: number): void {
-    position = { phrases, startMs: clock.getMonotonicMs() + delayMs }
+  function setRemainingSpeech(phrases: readonly Phrase[], delayMs: number): void {
+    remainingSpeech = { phrases, startMs: clock.getMonotonicMs() + delayMs }
     requestUpdate()
   }
 
@@ -121,13 +121,13 @@ export function createCloudVoice(
       listPhrases(request)
         .map(({ chunk }) => scheduler.findFailure(chunk))
         .find((failure) => failure !== null) ?? null,
-    expectSpeech: (request, delayMs) => setPosition(listPhrases(request), delayMs),
+    expectSpeech: (request, delayMs) => setRemainingSpeech(listPhrases(request), delayMs),
     speakSegment(request, volume, listener) {
       const remaining = listPhrases(request)
       const phrases = remaining.filter(({ segmentIndex }) => segmentIndex === request.startIndex)
       if (phrases.length === 0) return null
       const onPhraseStart = (phrase: Phrase): void =>
-        setPosition(remaining.slice(remaining.indexOf(phrase)), 0)
+        setRemainingSpeech(remaining.slice(remaining.indexOf(phrase)), 0)
       return playPhrases({ clock, scheduler, phrases, volume, listener, onPhraseStart })
     },
     prepare(newUpcoming) {

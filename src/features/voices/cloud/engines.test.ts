@@ -9,7 +9,7 @@ import {
   TEST_CREDENTIALS,
 } from '../../../../dev/cloudFakes/testKeys'
 import { createTestPlatform } from '../../../../test/createTestPlatform'
-import type { Credentials } from '../providerKey'
+import type { ProviderCredentials } from '../providerKey'
 import type { CloudEngineId } from '../types'
 import { createAzureEngine } from './azureEngine'
 import type { CloudError } from './CloudError'
@@ -20,7 +20,7 @@ import type { SynthesisInput } from './speechEngine'
 
 const VOICE_IDS = { cloudA: 'en-US-Wavenet-F', cloudB: 'en-US-JennyNeural' }
 
-interface Scenario extends Partial<Credentials & Omit<SynthesisInput, 'voice'>> {
+interface Scenario extends Partial<ProviderCredentials & Omit<SynthesisInput, 'voice'>> {
   voiceId?: string
   fault?: CloudFakes['fault']
   /** Changes the request in a way that the engine never would. */

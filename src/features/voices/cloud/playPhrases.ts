@@ -3,7 +3,7 @@ import type { Clock } from '@/platform/clock'
 
 import type { Sound, SoundListener } from '../sound'
 import { CLAUSE_PAUSE_MS } from '../speechTiming'
-import type { CloudFailure } from './CloudError'
+import type { CloudSoundFailure } from './CloudError'
 import type { ChunkScheduler } from './createChunkScheduler'
 import { SYNTHESIS_TIMEOUT_MS } from './createCloudClient'
 import type { SpeechAudio } from './decodeSpeech'
@@ -16,7 +16,7 @@ interface Options {
   /** The phrases of one segment. */
   phrases: readonly Phrase[]
   volume: number
-  listener: SoundListener<CloudFailure | 'playbackFailed'>
+  listener: SoundListener<CloudSoundFailure>
   onPhraseStart(phrase: Phrase): void
 }
 
@@ -33,7 +33,7 @@ export function playPhrases(options: Options): Sound {
     playback = null
   }
 
-  function fail(failure: CloudFailure | 'playbackFailed'): void {
+  function fail(failure: CloudSoundFailure): void {
     stop()
     listener.onError(failure)
   }

@@ -3,7 +3,7 @@ import type { Platform } from '@/platform/platform'
 
 import type { Sound, SoundListener } from '../sound'
 import type { CloudEngineId } from '../types'
-import { toCloudError, type CloudFailure } from './CloudError'
+import { toCloudError, type CloudSoundFailure } from './CloudError'
 import type { CloudClient } from './createCloudClient'
 import { decodeSpeech } from './decodeSpeech'
 import { playSpan } from './playSpan'
@@ -14,7 +14,7 @@ export function speakCloudSample(
   { platform, cloudClient }: { platform: Platform; cloudClient: CloudClient },
   engine: CloudEngineId,
   input: SynthesisInput,
-  listener: SoundListener<CloudFailure | 'playbackFailed'>
+  listener: SoundListener<CloudSoundFailure>
 ): Sound {
   const controller = new AbortController()
   let playback: ClipPlayback | null = null

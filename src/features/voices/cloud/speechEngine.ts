@@ -2,7 +2,7 @@ import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios'
 
 import { SECOND_MS } from '@/utils/duration'
 
-import type { Credentials } from '../providerKey'
+import type { ProviderCredentials } from '../providerKey'
 import type { Voice } from '../voice'
 import { CloudError } from './CloudError'
 
@@ -15,7 +15,7 @@ export interface SynthesisInput {
 }
 
 export interface EngineCall {
-  credentials: Credentials
+  credentials: ProviderCredentials
   signal: AbortSignal
 }
 

@@ -22,14 +22,14 @@ export function speakUtterance(
   let hasStarted = false
   let hasEnded = false
 
-  function end(): void {
+  function markEnded(): void {
     hasEnded = true
     cancelWatchdog()
   }
 
   function stop(): void {
     if (hasEnded) return
-    end()
+    markEnded()
     deviceSpeech.stop()
   }
 
@@ -57,12 +57,12 @@ export function speakUtterance(
     onFinish() {
       handleProgress()
       if (hasEnded) return
-      end()
+      markEnded()
       listener.onFinish()
     },
     onError() {
       if (hasEnded) return
-      end()
+      markEnded()
       listener.onError()
     },
   })

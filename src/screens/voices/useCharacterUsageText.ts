@@ -5,7 +5,7 @@ import type { CloudEngineId } from '@/features/voices/types'
 import { useServices } from '@/services/ServicesContext'
 
 /** Returns a line such as "12,400 characters this month". */
-export function useCharacterUsage(engine: CloudEngineId): string {
+export function useCharacterUsageText(engine: CloudEngineId): string {
   const { t } = useTranslation()
   const { characterUsage } = useServices()
   const count = useStore(characterUsage.state, () => characterUsage.getCount(engine))

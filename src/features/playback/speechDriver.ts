@@ -9,30 +9,33 @@ import type { ReadonlyStore } from '@/utils/store'
 import type { Playlist } from './playlist'
 import type { WordState } from './types'
 
-export type NarratorDependencies = AccountContext & {
+export type SpeechDriverDependencies = AccountContext & {
   speaker: Speaker
   scriptBuilder: ScriptBuilder
   stats: StatsRecorder
 }
 
-export interface NarrationListener extends Pick<SpeechListener, 'onFinish' | 'onError'> {
+export interface SpeechDriverListener extends Pick<SpeechListener, 'onFinish' | 'onError'> {
   onSegmentStart(): void
   onStopped(): void
 }
 
 /** Drives the speaker, and turns its reports into progress, listening time and the spoken word. */
-export interface Narrator {
+export interface SpeechDriver {
   word: ReadonlyStore<WordState>
   /** The engine that spoke last. */
   getEngine(): EngineId
   isSpeaking(): boolean
-  speakTrack(listener: NarrationListener): void
+  speakTrack(listener: SpeechDriverListener): void
   /** Speaks an interface message, which does not count as listening time. */
-  speakMessage(text: string, listener: NarrationListener): void
+  speakMessage(text: string, listener: SpeechDriverListener): void
   stop(): void
 }
 
-export function createNarrator(dependencies: NarratorDependencies, playlist: Playlist): Narrator {
+export function createSpeechDriver(
+  dependencies: SpeechDriverDependencies,
+  playlist: Playlist
+): SpeechDriver {
   const { platform, i18n, speaker, scriptBuilder, stats } = dependencies
   const word = createStore<WordState>(() => ({ range: null }))
   let engine: EngineId = 'device'
@@ -54,7 +57,7 @@ export function createNarrator(dependencies: NarratorDependencies, playlist: Pla
     notify()
   }
 
-  function adaptListener(listener: NarrationListener): SpeechListener {
+  function adaptListener(listener: SpeechDriverListener): SpeechListener {
     return {
       onSegmentStart: listener.onSegmentStart,
       onWord: () => undefined,
