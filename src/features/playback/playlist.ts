@@ -4,7 +4,11 @@ import type { Post } from '@/api/generated'
 import { getPostKey, isQueued, type PostStore } from '@/features/posts/types'
 import type { SourceStore } from '@/features/sources/types'
 import type { ScriptBuilder } from '@/features/speech/types'
-import type { SpeechRequest, UpcomingSpeech } from '@/features/voices/types'
+import {
+  NO_UPCOMING_SPEECH,
+  type SpeechRequest,
+  type UpcomingSpeech,
+} from '@/features/voices/types'
 import type { AccountContext } from '@/services/context'
 import { createEmitter, type Subscribable } from '@/utils/emitter'
 
@@ -195,7 +199,7 @@ export function createPlaylist(
         (post) => !post || scriptBuilder.prepareScript(post)
       ),
     getUpcomingSpeech() {
-      if (!track) return { play: null, next: null, nextChat: null }
+      if (!track) return NO_UPCOMING_SPEECH
       return {
         play: getSpeechRequest(),
         next: buildFollowingRequest(getNextPost()),

@@ -1,11 +1,9 @@
 import type { SleepTimer } from '@/features/modes/sleepTimer'
-import type { Speaker, UpcomingSpeech } from '@/features/voices/types'
+import { NO_UPCOMING_SPEECH, type Speaker, type UpcomingSpeech } from '@/features/voices/types'
 import type { AccountContext } from '@/services/context'
 
 import type { Playlist } from './playlist'
 import { isSpeechActive, type Player } from './types'
-
-const NO_UPCOMING_SPEECH: UpcomingSpeech = { play: null, next: null, nextChat: null }
 
 /** Tells the speaker what Play, Next and skip-channel would speak, whenever that changes. */
 export function startSpeechPrefetch(

@@ -43,6 +43,8 @@ export interface UpcomingSpeech {
   nextChat: SpeechRequest | null
 }
 
+export const NO_UPCOMING_SPEECH: UpcomingSpeech = { play: null, next: null, nextChat: null }
+
 /** Speaks with the active voice profile, and with the device voice when that fails. */
 export interface Speaker {
   /** Replaces any speech in progress. */

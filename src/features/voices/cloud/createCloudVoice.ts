@@ -5,7 +5,7 @@ import { SECOND_MS } from '@/utils/duration'
 import type { VoiceSettings } from '../loadVoiceSettings'
 import type { Sound, SoundListener } from '../sound'
 import { estimateSpeechMs } from '../speechTiming'
-import type { SpeechRequest, UpcomingSpeech } from '../types'
+import { NO_UPCOMING_SPEECH, type SpeechRequest, type UpcomingSpeech } from '../types'
 import type { CloudFailure, CloudSoundFailure } from './CloudError'
 import { createChunkScheduler, type ChunkDemand } from './createChunkScheduler'
 import { SYNTHESIS_TIMEOUT_MS, type CloudClient } from './createCloudClient'
@@ -50,7 +50,7 @@ export function createCloudVoice(
   const health = createCloudHealth(context)
   const scheduler = createChunkScheduler({ ...context, health })
   let plans = new WeakMap<readonly Segment[], Phrase[]>()
-  let upcoming: UpcomingSpeech = { play: null, next: null, nextChat: null }
+  let upcoming = NO_UPCOMING_SPEECH
   let remainingSpeech: RemainingSpeech = { phrases: [], startMs: 0 }
   let isUpdatePending = false
   let isClosed = false
