@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
-import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Info from 'lucide-react-native/icons/info'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import X from 'lucide-react-native/icons/x'
@@ -18,7 +17,6 @@ import { useAnnouncement } from './useAnnounce'
 
 const TONES = {
   info: { background: 'primarySubtle', color: 'primaryText', icon: Info },
-  success: { background: 'surfaceMuted', color: 'success', icon: CircleCheck },
   warning: { background: 'warningSurface', color: 'warning', icon: TriangleAlert },
   danger: { background: 'dangerSurface', color: 'danger', icon: CircleAlert },
 } satisfies Record<string, { background: ColorName; color: ColorName; icon: LucideIcon }>
