@@ -116,9 +116,55 @@ describe('skipBacklog with a long queue', () => {
 
     expect(getQueue(HARBOUR_LOG)).toEqual([])
   })
+
+  it('finishes an undo after a kill between its steps', async () => {
+    const environment = createEnvironment()
+    const { clock, getQueue, stop, sync } = await startSync({ ...LONG_QUEUE, environment })
+    const queue = getQueue(HARBOUR_LOG)
+    const { undo } = sync.skipBacklog(HARBOUR_LOG)
+    await clock.advance(0)
+
+    undo()
+    await stop()
+    const restarted = await startSync({ accountName: 'backlog', environment })
+
+    expect(restarted.getQueue(HARBOUR_LOG)).toEqual(queue)
+    expect(restarted.sync.countWaitingPosts()).toBe(49_500)
+  })
+
+  it('fetches the evicted posts of an undo that a kill interrupted', async () => {
+    const environment = createEnvironment()
+    const chat = environment.server.getAccount('backlog').addChat({ chatId: -7, title: 'Busy' })
+    for (let count = 0; count < 1000; count++) chat.publish({ text: 'News.' })
+    const chatIds = [HARBOUR_LOG, -7]
+    const { clock, stop, sync } = await startSync({ ...LONG_QUEUE, environment, chatIds })
+    const { undo } = sync.skipBacklog(HARBOUR_LOG)
+    await clock.advance(0)
+
+    undo()
+    await stop()
+    const restarted = await startSync({ accountName: 'backlog', environment, cacheLimit: 2000 })
+
+    const queue = restarted.getQueue(HARBOUR_LOG)
+    expect(queue.slice(0, 500)).toEqual(Array.from({ length: 500 }, (_, index) => index + 1))
+  })
 })
 
 describe('undoing skipBacklog', () => {
+  it('keeps the backlog of a source that was deselected meanwhile', async () => {
+    const { clock, getQueue, select, sync } = await startSync(BACKLOG)
+    const queue = getQueue(HARBOUR_LOG)
+    const { undo } = sync.skipBacklog(HARBOUR_LOG)
+    await select([])
+
+    undo()
+    await clock.advance(0)
+    await select([HARBOUR_LOG])
+
+    expect(getQueue(HARBOUR_LOG)).toEqual(queue)
+    expect(sync.countWaitingPosts()).toBe(49_900)
+  })
+
   it('does not restore a post that was deleted meanwhile, even offline', async () => {
     const { account, clock, getQueue, server, sync } = await startSync({ chatIds: [TECH_DAILY] })
     const { undo } = sync.skipBacklog(TECH_DAILY)

@@ -8,7 +8,14 @@ import { isExpired } from './expiry'
 import type { Fetcher } from './fetcher'
 import { rewindCursor } from './rewind'
 import type { SyncContext } from './syncContext'
-import { getPostKey, isUnplayed, type BacklogSkip, type CachedMessage } from './types'
+import {
+  getPostKey,
+  isUnplayed,
+  type BacklogSkip,
+  type CachedMessage,
+  type PostId,
+  type PostStore,
+} from './types'
 
 /** Marking posts as read in Telegram is irreversible, so it waits for a possible undo. */
 export const UNDO_WINDOW_MS = 30 * SECOND_MS
@@ -50,6 +57,12 @@ function changeInSteps(
   }
 }
 
+function requeueSkippedPosts(posts: PostStore, postIds: readonly PostId[]): void {
+  for (const key of postIds.map(getPostKey)) {
+    if (posts.get(key)?.status === 'skipped') posts.update(key, { status: 'queued' })
+  }
+}
+
 export function skipBacklog(context: BacklogContext, chatId: number): BacklogSkip {
   const { cursors, edits, fetcher, platform, posts, readMarkers, sources, steps } = context
   steps.flush()
@@ -76,26 +89,25 @@ export function skipBacklog(context: BacklogContext, chatId: number): BacklogSki
 
   function restorePosts(stepPosts: readonly CachedMessage[]): void {
     const livePosts = stepPosts.filter((post) => !isExpired(post, platform.clock.getTimeMs()))
-    for (const key of livePosts.map(getPostKey)) {
-      if (posts.get(key)?.status === 'skipped') posts.update(key, { status: 'queued' })
-    }
+    requeueSkippedPosts(posts, livePosts)
     // Other posts may have evicted these. The queue then exceeds the limit until it drains.
     posts.add(livePosts)
     if (deletedIds.length > 0) edits.applyDeletion(chatId, deletedIds)
+    const unrestoredIds = cursors.get(chatId).unrestoredIds?.slice(stepPosts.length)
+    cursors.update(chatId, { unrestoredIds })
   }
 
-  function restoreCursor(): void {
+  function undo(): void {
+    steps.flush()
+    // The cursor moves first: a deselection records every id up to the cursor as fetched.
     if (topMessageId > cursor) {
       const rewind = { cursor, fetchedAfter: topMessageId, unplayedPosts: [] }
       cursors.update(chatId, rewindCursor(cursors.get(chatId), rewind))
     }
-    fetcher.refetch()
-  }
-
-  function undo(): void {
+    cursors.update(chatId, { unrestoredIds: skippedPosts.map(({ messageId }) => messageId) })
     changeInSteps(context, skippedPosts, RESTORED_POSTS_PER_STEP, restorePosts)
     steps.run(() => {
-      restoreCursor()
+      fetcher.refetch()
       // A check that ran during the undo window left out the skipped posts.
       edits.requestCheck(chatId)
     })
@@ -110,6 +122,21 @@ export function skipBacklog(context: BacklogContext, chatId: number): BacklogSki
   fetcher.refetch()
 
   return { skippedCount: queuedPosts.length + waitingCount, undo }
+}
+
+/** Restores the posts of each undo that the previous process left unfinished. */
+export function finishInterruptedUndos({ cursors, posts }: SyncContext): void {
+  for (const position of cursors.listAll()) {
+    const { chatId, unrestoredIds = [] } = position
+    if (unrestoredIds.length === 0) continue
+    const postIds = unrestoredIds.map((messageId) => ({ chatId, messageId }))
+    const unplayedPosts = postIds.filter((postId) => !posts.get(getPostKey(postId)))
+    // The evicted posts are fetched again.
+    const cursor = Math.min(position.cursor, ...unplayedPosts.map((post) => post.messageId - 1))
+    const rewind = { cursor, fetchedAfter: cursor, unplayedPosts }
+    cursors.update(chatId, { ...rewindCursor(position, rewind), unrestoredIds: [] })
+    posts.batch(() => requeueSkippedPosts(posts, postIds))
+  }
 }
 
 export async function skipPostsBefore(

@@ -3,7 +3,7 @@ import type { ReadMarkers } from '@/features/reactions/readMarkers'
 import { createCallbackQueue } from '@/utils/callbackQueue'
 import { SECOND_MS } from '@/utils/duration'
 
-import { skipBacklog, skipPostsBefore } from './backlog'
+import { finishInterruptedUndos, skipBacklog, skipPostsBefore } from './backlog'
 import { startCacheMaintenance } from './cacheMaintenance'
 import { listDemands } from './demand'
 import { createEditTracker } from './editTracker'
@@ -63,6 +63,7 @@ export function createSync(
       listDemands(context).reduce((total, { waitingCount }) => total + waitingCount, 0),
     start() {
       removeExpiredPosts()
+      finishInterruptedUndos(context)
       startCacheMaintenance(context)
       edits.start()
       fetcher.start()

@@ -10,7 +10,7 @@ export interface SourceDemand {
 
 export interface CacheSpace {
   cacheLimit: number
-  /** The slots that hold no queued post. */
+  /** The slots that hold no queued post, and that no undo is about to fill. */
   freeCount: number
 }
 

@@ -21,6 +21,8 @@ const chatPositionSchema = z.object({
       unplayedIds: z.array(z.int()),
     })
     .optional(),
+  /** The skipped posts that an undo has yet to restore; see `backlog.ts`. */
+  unrestoredIds: z.array(z.int()).optional(),
 })
 
 export type ChatPosition = z.infer<typeof chatPositionSchema>
@@ -28,6 +30,7 @@ export type ChatPosition = z.infer<typeof chatPositionSchema>
 /** How far each chat has been fetched. A change joins the caller's storage transaction. */
 export interface CursorStore {
   get(chatId: number): ChatPosition
+  listAll(): ChatPosition[]
   update(chatId: number, changes: Partial<ChatPosition>): void
 }
 
@@ -53,6 +56,7 @@ export async function loadCursorStore({
 
   return {
     get,
+    listAll: () => [...positions.values()],
     update(chatId, changes) {
       const position = { ...get(chatId), ...changes }
       if (shallow(position, get(chatId))) return

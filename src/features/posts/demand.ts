@@ -27,7 +27,13 @@ export function listDemands(context: DemandContext): SourceDemand[] {
   return listWatchedSources(context).map((source) => getDemand(context, source))
 }
 
-export function getCacheSpace({ appSettings, posts }: DemandContext): CacheSpace {
+export function getCacheSpace({ appSettings, cursors, posts }: DemandContext): CacheSpace {
   const { cacheLimit } = appSettings.getState()
-  return { cacheLimit, freeCount: Math.max(0, cacheLimit - posts.state.getState().queuedCount) }
+  const usedCount = cursors
+    .listAll()
+    .reduce(
+      (count, { unrestoredIds }) => count + (unrestoredIds?.length ?? 0),
+      posts.state.getState().queuedCount
+    )
+  return { cacheLimit, freeCount: Math.max(0, cacheLimit - usedCount) }
 }

@@ -13,7 +13,7 @@ interface Rewind {
   /** The ids after this one, up to the current cursor, have been fetched. */
   fetchedAfter: number
   /** The fetched posts that leave the cache unplayed, and so must be fetched again. */
-  unplayedPosts: readonly Post[]
+  unplayedPosts: readonly Pick<Post, 'messageId'>[]
 }
 
 export function rewindCursor(
