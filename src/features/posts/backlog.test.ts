@@ -165,6 +165,21 @@ describe('undoing skipBacklog', () => {
     expect(sync.countWaitingPosts()).toBe(49_900)
   })
 
+  it('keeps the backlog of a source that was deselected while its post played', async () => {
+    const { clock, context, getQueue, posts, select, sync } = await startSync(BACKLOG)
+    posts.update(`${HARBOUR_LOG}:1`, { status: 'playing' })
+    const { undo } = sync.skipBacklog(HARBOUR_LOG)
+    await select([])
+    posts.update(`${HARBOUR_LOG}:1`, { status: 'queued' })
+
+    undo()
+    await clock.advance(0)
+    context.appSettings.setState({ cacheLimit: 200 })
+    await select([HARBOUR_LOG])
+
+    expect(getQueue(HARBOUR_LOG)).toEqual(Array.from({ length: 200 }, (_, index) => index + 1))
+  })
+
   it('does not restore a post that was deleted meanwhile, even offline', async () => {
     const { account, clock, getQueue, server, sync } = await startSync({ chatIds: [TECH_DAILY] })
     const { undo } = sync.skipBacklog(TECH_DAILY)

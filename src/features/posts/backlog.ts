@@ -6,7 +6,7 @@ import { getDemand } from './demand'
 import type { EditTracker } from './editTracker'
 import { isExpired } from './expiry'
 import type { Fetcher } from './fetcher'
-import { rewindCursor } from './rewind'
+import { restoreSkippedRange, rewindCursor } from './rewind'
 import type { SyncContext } from './syncContext'
 import {
   getPostKey,
@@ -101,8 +101,8 @@ export function skipBacklog(context: BacklogContext, chatId: number): BacklogSki
     steps.flush()
     // The cursor moves first: a deselection records every id up to the cursor as fetched.
     if (topMessageId > cursor) {
-      const rewind = { cursor, fetchedAfter: topMessageId, unplayedPosts: [] }
-      cursors.update(chatId, rewindCursor(cursors.get(chatId), rewind))
+      const skippedRange = { afterCursor: cursor, cursor: topMessageId }
+      cursors.update(chatId, restoreSkippedRange(cursors.get(chatId), skippedRange))
     }
     cursors.update(chatId, { unrestoredIds: skippedPosts.map(({ messageId }) => messageId) })
     changeInSteps(context, skippedPosts, RESTORED_POSTS_PER_STEP, restorePosts)

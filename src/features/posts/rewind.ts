@@ -8,6 +8,12 @@ import type { ChatPosition } from './cursorStore'
 
 type CursorChange = Pick<ChatPosition, 'cursor' | 'rewind'>
 
+/** The ids above `afterCursor`, up to `cursor`. */
+interface IdRange {
+  afterCursor: number
+  cursor: number
+}
+
 interface Rewind {
   cursor: number
   /** The ids after this one, up to the current cursor, have been fetched. */
@@ -28,6 +34,20 @@ export function rewindCursor(
       unplayedIds: [...unplayedIds, ...unplayedPosts.map(({ messageId }) => messageId)],
     },
   }
+}
+
+/** Moves the cursor back over `skippedRange`, whose ids it passed without fetching them. */
+export function restoreSkippedRange(position: ChatPosition, skippedRange: IdRange): CursorChange {
+  const cursor = Math.min(position.cursor, skippedRange.afterCursor)
+  if (position.cursor >= skippedRange.cursor || !position.rewind) {
+    return rewindCursor(position, { cursor, fetchedAfter: skippedRange.cursor, unplayedPosts: [] })
+  }
+  // A deselection has moved the cursor back since the skip, and recorded those ids as fetched.
+  const fetchedRanges = position.rewind.fetchedRanges.flatMap((range) => [
+    { ...range, cursor: Math.min(range.cursor, skippedRange.afterCursor) },
+    { ...range, afterCursor: Math.max(range.afterCursor, skippedRange.cursor) },
+  ])
+  return { cursor, rewind: { ...position.rewind, fetchedRanges } }
 }
 
 export function advanceCursor({ rewind }: ChatPosition, cursor: number): CursorChange {
