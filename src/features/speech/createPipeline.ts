@@ -40,6 +40,8 @@ export interface Pipeline extends Pick<ScriptBuilder, 'buildScript' | 'prepareSc
   isTooOld(post: Post): boolean
   /** Estimates the speech time of the footers that the script of `post` leaves out. */
   estimateFooterSec(post: Post): number
+  /** Removes the text of `post` from the cache of scripts. */
+  removeScript(post: Post): void
 }
 
 /** Returns `compute` with a cache of its latest result. */
@@ -55,7 +57,7 @@ export function createPipeline(dependencies: PipelineDependencies): Pipeline {
   const { chatModels, duplicateIndex, getRules, getProfileLanguage } = dependencies
   const getMutePattern = memoizeLast(createMutePattern)
   const getPronouncer = memoizeLast(createPronouncer)
-  const getCachedDraft = createDraftCache()
+  const draftCache = createDraftCache()
 
   function getBodyLines(post: Post, lines: readonly MappedText[]): readonly MappedText[] {
     return omitFooters(chatModels.get(post.chatId).footers, post, lines)
@@ -107,7 +109,7 @@ export function createPipeline(dependencies: PipelineDependencies): Pipeline {
       isLanguageFixed: fixedLanguage !== null,
       pronounce: getPronouncer(rules.pronunciations),
     }
-    return getCachedDraft(post, { ...options, rules, chatModel }, () =>
+    return draftCache.getDraft(post, { ...options, rules, chatModel }, () =>
       createScriptDraft(post, getSpokenLines(post, parseLines(post)), options)
     )
   }
@@ -128,6 +130,7 @@ export function createPipeline(dependencies: PipelineDependencies): Pipeline {
       }
       return parsedPosts.map(({ post, lines }) => classifyLines(post, lines))
     },
+    removeScript: draftCache.removeDrafts,
     prepareScript: (post) => getDraft(post).prepareLines(PREPARATION_TEXT_LENGTH),
     buildScript: (post, { includesSender }) => getDraft(post).buildScript(includesSender),
     estimateFooterSec(post) {

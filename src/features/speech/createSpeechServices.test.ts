@@ -35,6 +35,7 @@ async function startServices(testContext?: Awaited<ReturnType<typeof createTestC
 
   return {
     posts,
+    scriptBuilder,
     platform,
     clock,
     addTimeSaved,
@@ -234,6 +235,20 @@ describe('footers', () => {
     const { firstKey, setStatus, addTimeSaved } = await startWithFooters()
     setStatus(firstKey, 'playing', 'heard', 'playing', 'heard')
     expect(addTimeSaved.mock.calls).toEqual([[expect.closeTo(0.5, 0)]])
+  })
+})
+
+describe('scripts', () => {
+  test.each(['expired', 'deleted'] as const)('the cache drops a post that is %s', async (cause) => {
+    const { posts, scriptBuilder, addPost, getSegments } = await startServices()
+    const key = addPost('The door code is 4711.')
+    const post = posts.get(key)!
+    const [cachedSegment] = getSegments(key)
+
+    posts.remove([key], cause)
+
+    const [segment] = scriptBuilder.buildScript(post, { includesSender: false }).segments
+    expect(segment).not.toBe(cachedSegment)
   })
 })
 

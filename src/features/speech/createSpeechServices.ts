@@ -24,7 +24,7 @@ type Dependencies = AccountContext &
 export async function createSpeechServices(
   dependencies: Dependencies
 ): Promise<{ scriptBuilder: ScriptBuilder }> {
-  const { platform, storage, readingRules, profiles, sources } = dependencies
+  const { platform, storage, posts, readingRules, profiles, sources } = dependencies
   const selectedChatIds = sources.state.getState().selected.map((source) => source.chatId)
   const [chatModels, duplicateIndex] = await Promise.all([
     loadChatModels(storage, selectedChatIds),
@@ -39,6 +39,13 @@ export async function createSpeechServices(
     getTimeMs: () => platform.clock.getTimeMs(),
   })
 
+  posts.changes.subscribe((change) => {
+    if (change.type !== 'removed') return
+    // Previous can return to an evicted post, but no later change reports that post's expiry.
+    for (const post of change.posts) {
+      if (change.cause !== 'evicted' || post.expiresAt !== null) pipeline.removeScript(post)
+    }
+  })
   recordTimeSaved({ ...dependencies, pipeline, getRate: () => profiles.getActive().rate })
   await applyExclusions({ ...dependencies, pipeline, duplicateIndex })
 
