@@ -65,6 +65,25 @@ describe('skipBacklog', () => {
     expect(account.getChat(HARBOUR_LOG).readMessageId).toBe(0)
   })
 
+  it('does not queue a post again that was heard before an earlier undo', async () => {
+    const { account, clock, getQueue, posts, sync } = await startSync(BACKLOG)
+    const chat = account.getChat(HARBOUR_LOG)
+    for (const messageId of [50_001, 50_002]) {
+      const { undo } = sync.skipBacklog(HARBOUR_LOG)
+      chat.publish({ text: 'News.' })
+      await clock.advance(0)
+      posts.update(`${HARBOUR_LOG}:${messageId}`, { status: 'heard' })
+      undo()
+      await clock.advance(0)
+    }
+
+    await sync.skipPostsBefore([HARBOUR_LOG], clock.getTimeMs() - HOUR_MS)
+    getQueue(HARBOUR_LOG).forEach((id) => posts.update(`${HARBOUR_LOG}:${id}`, { status: 'heard' }))
+    await clock.advance(MINUTE_MS)
+
+    expect(getQueue(HARBOUR_LOG).filter((messageId) => messageId > 50_000)).toEqual([])
+  })
+
   it('is undone from its first post although another backlog was waiting for room', async () => {
     const environment = createEnvironment()
     const chat = environment.server.getAccount('backlog').addChat({ chatId: -7, title: 'Busy' })

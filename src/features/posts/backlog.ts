@@ -6,7 +6,7 @@ import { getDemand } from './demand'
 import type { EditTracker } from './editTracker'
 import { isExpired } from './expiry'
 import type { Fetcher } from './fetcher'
-import { restoreSkippedRange, rewindCursor } from './rewind'
+import { mergeRewind, restoreSkippedRange, rewindCursor } from './rewind'
 import type { SyncContext } from './syncContext'
 import {
   getPostKey,
@@ -68,7 +68,7 @@ export function skipBacklog(context: BacklogContext, chatId: number): BacklogSki
   steps.flush()
   const source = sources.get(chatId)
   const waitingCount = source ? getDemand(context, source).waitingCount : 0
-  const { cursor, topMessageId } = cursors.get(chatId)
+  const { cursor, rewind, topMessageId } = cursors.get(chatId)
   const queue = posts.state.getState().queues.get(chatId) ?? []
   const queuedPosts = queue.filter(({ status }) => status === 'queued')
   const queuedKeys = new Set<string | null>(queuedPosts.map(getPostKey))
@@ -102,7 +102,8 @@ export function skipBacklog(context: BacklogContext, chatId: number): BacklogSki
     // The cursor moves first: a deselection records every id up to the cursor as fetched.
     if (topMessageId > cursor) {
       const skippedRange = { afterCursor: cursor, cursor: topMessageId }
-      cursors.update(chatId, restoreSkippedRange(cursors.get(chatId), skippedRange))
+      const change = restoreSkippedRange(cursors.get(chatId), skippedRange)
+      cursors.update(chatId, mergeRewind(change, rewind))
     }
     cursors.update(chatId, { unrestoredIds: skippedPosts.map(({ messageId }) => messageId) })
     changeInSteps(context, skippedPosts, RESTORED_POSTS_PER_STEP, restorePosts)

@@ -50,6 +50,21 @@ export function restoreSkippedRange(position: ChatPosition, skippedRange: IdRang
   return { cursor, rewind: { ...position.rewind, fetchedRanges } }
 }
 
+/** Adds back what `advanceCursor` dropped from `earlierRewind` while the cursor was ahead of it. */
+export function mergeRewind(
+  change: CursorChange,
+  earlierRewind: ChatPosition['rewind']
+): CursorChange {
+  const rewinds = [earlierRewind, change.rewind].filter((rewind) => rewind !== undefined)
+  return {
+    cursor: change.cursor,
+    rewind: {
+      fetchedRanges: [...new Set(rewinds.flatMap(({ fetchedRanges }) => fetchedRanges))],
+      unplayedIds: [...new Set(rewinds.flatMap(({ unplayedIds }) => unplayedIds))],
+    },
+  }
+}
+
 export function advanceCursor({ rewind }: ChatPosition, cursor: number): CursorChange {
   const fetchedRanges = rewind?.fetchedRanges.filter((range) => range.cursor > cursor) ?? []
   const unplayedIds = rewind?.unplayedIds.filter((messageId) => messageId > cursor) ?? []
