@@ -133,6 +133,15 @@ describe('after Telegram revoked the session', () => {
     expect(app.platform.backgroundFetch.getIntervalMinutes()).toBeNull()
   })
 
+  test('background runs stay scheduled until the erasure is on disk', async () => {
+    const app = await hearPostAndRevoke()
+    sleepPastExpiry(app)
+    jest.spyOn(app.platform.keyValueStore, 'setMany').mockRejectedValue(new Error('Disk full'))
+    void app.services.runBackgroundFetch()
+    await app.clock.advance(0)
+    expect(app.platform.backgroundFetch.getIntervalMinutes()).toBe(15)
+  })
+
   test('a failure to read the data leaves the user at Sign-in', async () => {
     const app = await startWithHeardPost()
     jest.spyOn(app.platform.keyValueStore, 'getMany').mockRejectedValue(new Error('I/O'))

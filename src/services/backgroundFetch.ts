@@ -26,10 +26,16 @@ export function scheduleBackgroundFetch(
     await storage.flush()
   }
 
+  /** Cancelling ends a running job on Android, so the job's writes come first. */
+  async function cancelSchedule(): Promise<void> {
+    await storage.flush()
+    if (!needsBackgroundRuns(account.state.getState())) await backgroundFetch.cancel()
+  }
+
   function updateSchedule(): void {
     const update = needsBackgroundRuns(account.state.getState())
       ? backgroundFetch.schedule(appSettings.getState().fetchMinutes, runBackgroundFetch)
-      : backgroundFetch.cancel()
+      : cancelSchedule()
     update.catch(crashReporter.reportError)
   }
 
