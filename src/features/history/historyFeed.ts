@@ -10,7 +10,7 @@ import { isExpired, type HistoryEntry } from './historyEntry'
 /** `loadMore` stops once it has found this many entries. */
 const RESULT_BATCH_SIZE = 40
 /** Each read is one task; playback and rendering run between them. */
-const PAGES_PER_READ = { first: 3, max: 16 }
+const PAGES_PER_READ = { first: 3, max: 10 }
 
 export interface HistoryFilter {
   query: string
