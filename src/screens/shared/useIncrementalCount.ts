@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState } from 'react'
 
-export const ROWS_PER_COMMIT = 3
+export const ROWS_PER_COMMIT = 2
 /** More rows than a list mounts at its top. Virtualisation bounds the cost of the rest. */
 const MAX_INCREMENTAL_COUNT = 24
 
