@@ -42,7 +42,7 @@ export function openStream(
   const unsentRequests: PendingRequest[] = []
   const sentRequests = new Map<number, PendingRequest>()
   /** Keeps the socket's events in order while a page is delivered in parts. */
-  const inbox = createCallbackQueue(clock)
+  const inbox = createCallbackQueue((task) => clock.setTimer(task, 0))
   let nextRequestId = 1
   let recentRequestCount = 0
   let isOpen = false

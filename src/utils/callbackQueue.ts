@@ -1,5 +1,3 @@
-import type { Clock } from '@/platform/clock'
-
 /** Runs callbacks in order, and spreads deferred ones over tasks, so that no task is long. */
 export interface CallbackQueue {
   /** Calls `callback` at once, unless earlier ones are waiting. */
@@ -12,17 +10,18 @@ export interface CallbackQueue {
   clear(): void
 }
 
-export function createCallbackQueue(clock: Clock): CallbackQueue {
+/** `scheduleTask` must call its argument in a later task. */
+export function createCallbackQueue(scheduleTask: (task: () => void) => void): CallbackQueue {
   const callbacks: (() => void)[] = []
 
   function runNextCallback(): void {
     const callback = callbacks.shift()
-    if (callbacks.length > 0) clock.setTimer(runNextCallback, 0)
+    if (callbacks.length > 0) scheduleTask(runNextCallback)
     callback?.()
   }
 
   function defer(callback: () => void): void {
-    if (callbacks.length === 0) clock.setTimer(runNextCallback, 0)
+    if (callbacks.length === 0) scheduleTask(runNextCallback)
     callbacks.push(callback)
   }
 

@@ -1,5 +1,6 @@
 import type { ReadMarkers } from '@/features/reactions/readMarkers'
-import type { CallbackQueue } from '@/utils/callbackQueue'
+import { sleep } from '@/platform/clock'
+import { createCallbackQueue, type CallbackQueue } from '@/utils/callbackQueue'
 import { SECOND_MS } from '@/utils/duration'
 
 import { getDemand } from './demand'
@@ -22,6 +23,8 @@ export const UNDO_WINDOW_MS = 30 * SECOND_MS
 const SKIPPED_POSTS_PER_STEP = 100
 /** A restored post passes through the reading rules again. */
 const RESTORED_POSTS_PER_STEP = 20
+/** A full disk must not stop the steps. */
+const WRITE_TIMEOUT_MS = 2 * SECOND_MS
 
 type BacklogContext = SyncContext & {
   edits: EditTracker
@@ -29,6 +32,14 @@ type BacklogContext = SyncContext & {
   readMarkers: ReadMarkers
   /** The unfinished steps of earlier skips and undos. */
   steps: CallbackQueue
+}
+
+/** A step waits for the earlier writes, or the steps' records would pile up into one long write. */
+export function createStepQueue({ platform: { clock }, storage }: SyncContext): CallbackQueue {
+  return createCallbackQueue((task) => {
+    const earlierWrites = Promise.race([storage.flush(), sleep(clock, WRITE_TIMEOUT_MS)])
+    void earlierWrites.then(() => clock.setTimer(task, 0))
+  })
 }
 
 /** Returns a list that gains the ids of the chat's messages that are deleted in the undo window. */

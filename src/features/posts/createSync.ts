@@ -1,9 +1,8 @@
 import type { ReactionOutbox } from '@/features/reactions/reactionOutbox'
 import type { ReadMarkers } from '@/features/reactions/readMarkers'
-import { createCallbackQueue } from '@/utils/callbackQueue'
 import { SECOND_MS } from '@/utils/duration'
 
-import { finishInterruptedUndos, skipBacklog, skipPostsBefore } from './backlog'
+import { createStepQueue, finishInterruptedUndos, skipBacklog, skipPostsBefore } from './backlog'
 import { startCacheMaintenance } from './cacheMaintenance'
 import { listDemands } from './demand'
 import { createEditTracker } from './editTracker'
@@ -24,7 +23,7 @@ export function createSync(
   const { removeExpiredPosts } = createExpiry(context)
   const edits = createEditTracker({ ...context, isBackgroundFetch })
   const fetcher = createFetcher({ ...context, edits, isBackgroundFetch })
-  const steps = createCallbackQueue(platform.clock)
+  const steps = createStepQueue(context)
 
   async function fetchAndSend(): Promise<void> {
     if (connection.state.getState().status === 'connected') {
