@@ -29,6 +29,7 @@ import type { RootStackParamList } from './types'
 
 const Stack = createNativeStackNavigator<RootStackParamList>()
 
+/** Metro inlines imports, so `getComponent` loads a screen's modules only when it first opens. */
 export function RootNavigator(): ReactElement {
   const { services, loadError } = useStore(useServices().account.state)
   const animation = useReducedMotion() ? 'none' : 'default'
@@ -50,16 +51,16 @@ export function RootNavigator(): ReactElement {
                   <StackScreenLayout hasMiniPlayer>{children}</StackScreenLayout>
                 )}
               >
-                <Stack.Screen name="UpNext" component={UpNextScreen} />
-                <Stack.Screen name="ExcludedPosts" component={ExcludedPostsScreen} />
-                <Stack.Screen name="ReadingRules" component={ReadingRulesScreen} />
-                <Stack.Screen name="Voices" component={VoicesScreen} />
-                <Stack.Screen name="VoiceEditor" component={VoiceEditorScreen} />
-                <Stack.Screen name="ProviderKey" component={ProviderKeyScreen} />
-                <Stack.Screen name="Modes" component={ModesScreen} />
-                <Stack.Screen name="Privacy" component={PrivacyScreen} />
-                <Stack.Screen name="Licenses" component={LicensesScreen} />
-                <Stack.Screen name="Feedback" component={FeedbackScreen} />
+                <Stack.Screen name="UpNext" getComponent={() => UpNextScreen} />
+                <Stack.Screen name="ExcludedPosts" getComponent={() => ExcludedPostsScreen} />
+                <Stack.Screen name="ReadingRules" getComponent={() => ReadingRulesScreen} />
+                <Stack.Screen name="Voices" getComponent={() => VoicesScreen} />
+                <Stack.Screen name="VoiceEditor" getComponent={() => VoiceEditorScreen} />
+                <Stack.Screen name="ProviderKey" getComponent={() => ProviderKeyScreen} />
+                <Stack.Screen name="Modes" getComponent={() => ModesScreen} />
+                <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+                <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
+                <Stack.Screen name="Feedback" getComponent={() => FeedbackScreen} />
               </Stack.Group>
             </>
           ) : (
@@ -67,9 +68,9 @@ export function RootNavigator(): ReactElement {
               screenLayout={({ children }) => <StackScreenLayout>{children}</StackScreenLayout>}
             >
               {loadError ? (
-                <Stack.Screen name="AccountError" component={AccountErrorScreen} />
+                <Stack.Screen name="AccountError" getComponent={() => AccountErrorScreen} />
               ) : (
-                <Stack.Screen name="SignIn" component={SignInScreen} />
+                <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
               )}
             </Stack.Group>
           )}

@@ -23,11 +23,11 @@ export function TabNavigator(): ReactElement {
       screenLayout={({ children }) => <FocusLayout>{children}</FocusLayout>}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tab.Screen name="Player" component={PlayerScreen} />
-      <Tab.Screen name="Sources" component={SourcesScreen} />
-      <Tab.Screen name="History" component={HistoryScreen} />
-      <Tab.Screen name="Stats" component={StatsScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Player" getComponent={() => PlayerScreen} />
+      <Tab.Screen name="Sources" getComponent={() => SourcesScreen} />
+      <Tab.Screen name="History" getComponent={() => HistoryScreen} />
+      <Tab.Screen name="Stats" getComponent={() => StatsScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   )
 }
