@@ -46,6 +46,18 @@ describe('while connected', () => {
 
     expect(getQueue(RUNNING_CLUB)).toContain(503)
   })
+
+  it('checks again for a deletion that arrives during a check', async () => {
+    const { account, clock, listRequests, server } = await startSync({ chatIds: [RUNNING_CLUB] })
+    server.faults.getDelays = ({ type }) => [type === 'posts.result' ? SECOND_MS : 0]
+    account.getChat(RUNNING_CLUB).delete([504])
+    await clock.advance(0)
+
+    account.getChat(RUNNING_CLUB).delete([505])
+    await clock.advance(2 * SECOND_MS)
+
+    expect(listRequests('posts.get')).toHaveLength(2)
+  })
 })
 
 describe('after a reconnection', () => {

@@ -30,7 +30,7 @@ export function createEditTracker(
   const { connection, cursors, platform, posts, sources } = context
   const task = createConnectedTask(context, checkChats)
   /** The chats to check, with the edit revision to record afterwards. */
-  const dueChecks = new Map<number, number | null>()
+  const dueChecks = new Map<number, { editRevision: number | null }>()
   const checkTimesMs = new Map<number, number>()
 
   async function fetchPosts(chatId: number, ranges: readonly MessageRange[]): Promise<Post[]> {
@@ -69,17 +69,18 @@ export function createEditTracker(
   }
 
   async function checkChats(): Promise<void> {
-    for (const [chatId, editRevision] of [...dueChecks]) {
+    for (const [chatId, check] of [...dueChecks]) {
       await checkChat(chatId).catch((error: unknown) => {
         if (!isFinalRefusal(error)) throw error
       })
-      cursors.update(chatId, { editRevision })
-      if (dueChecks.get(chatId) === editRevision) dueChecks.delete(chatId)
+      cursors.update(chatId, check)
+      // A check that was requested meanwhile is still due.
+      if (dueChecks.get(chatId) === check) dueChecks.delete(chatId)
     }
   }
 
   function requestCheck(chatId: number, editRevision: number | null = null): void {
-    dueChecks.set(chatId, editRevision)
+    dueChecks.set(chatId, { editRevision })
     task.trigger()
   }
 
