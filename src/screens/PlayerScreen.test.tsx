@@ -139,6 +139,14 @@ test('the mini player controls playback from another tab', async () => {
   expect(screen.getByRole('tab', { name: 'Listen' })).toBeSelected()
 })
 
+test('shows the post that was loaded while another tab was open', async () => {
+  const { account, openTab } = await renderPlayer()
+  await openTab('History')
+  await act(() => account.player.skipChannel())
+  await openTab('Listen')
+  expect(screen.getByRole('heading', { name: 'Tech Daily' })).toBeOnTheScreen()
+})
+
 test('with no sources, offers to choose them', async () => {
   const { openTab, pressButton } = await renderApp(await startAppWithSources([]))
   await openTab('Listen')

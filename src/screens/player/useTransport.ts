@@ -1,9 +1,8 @@
-import { useEffect, useState } from 'react'
+import { startTransition, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useStore } from 'zustand'
 
 import type { Action } from '@/components'
-import { isHeadline } from '@/features/playback/types'
+import { isHeadline, type PlayerState } from '@/features/playback/types'
 import { useAccountServices, useServices } from '@/services/ServicesContext'
 
 import { usePlayerState } from './usePlayerState'
@@ -36,15 +35,36 @@ export interface PlayControl extends Action {
   actions: Action[]
 }
 
+/**
+ * `isPlaying` keeps its value while the player prepares, so no status may be skipped, even off
+ * screen. An urgent render would restart the transition that shows the new post.
+ */
+function useEngineStatus(): { isPlaying: boolean; isPreparing: boolean } {
+  const { player } = useAccountServices()
+  const [isPlaying, setIsPlaying] = useState(player.state.getState().status === 'playing')
+  const [isPreparing, setIsPreparing] = useState(player.state.getState().status === 'preparing')
+
+  useEffect(() => {
+    function applyStatus({ status }: PlayerState): void {
+      startTransition(() => {
+        setIsPreparing(status === 'preparing')
+        if (status !== 'preparing') setIsPlaying(status === 'playing')
+      })
+    }
+    applyStatus(player.state.getState())
+    return player.state.subscribe((current, previous) => {
+      if (current.status !== previous.status) applyStatus(current)
+    })
+  }, [player])
+
+  return { isPlaying, isPreparing }
+}
+
 export function usePlayControl(): PlayControl {
   const getAction = useTransportAction()
-  // `isPlaying` depends on the order of the statuses, so none may be skipped.
-  const status = useStore(useAccountServices().player.state, (state) => state.status)
+  const { isPlaying, isPreparing } = useEngineStatus()
   const isHeadlineOnly = usePlayerState(isHeadline)
-  const [isPlaying, setIsPlaying] = useState(status === 'playing')
   const [isLoading, setIsLoading] = useState(false)
-  const isPreparing = status === 'preparing'
-  if (!isPreparing && isPlaying !== (status === 'playing')) setIsPlaying(!isPlaying)
   if (!isPreparing && isLoading) setIsLoading(false)
 
   useEffect(() => {
