@@ -1,7 +1,9 @@
 import {
   createContext,
+  startTransition,
   useContext,
-  useDeferredValue,
+  useEffect,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react'
@@ -23,7 +25,9 @@ type ChatThemeProps = {
 /** Gives its descendants the chat's hue. */
 export function ChatTheme({ chatId, children }: ChatThemeProps): ReactElement {
   const { isDark } = useTheme()
-  // A new hue renders every descendant, so it follows the new content in an interruptible render.
-  const deferredChatId = useDeferredValue(chatId)
+  // A new hue restyles every descendant, so it follows the new content in a commit of its own.
+  // `useDeferredValue` would not defer it, because the content arrives in a transition.
+  const [deferredChatId, setDeferredChatId] = useState(chatId)
+  useEffect(() => startTransition(() => setDeferredChatId(chatId)), [chatId])
   return <ThemeContext value={getTheme(isDark, deferredChatId)}>{children}</ThemeContext>
 }

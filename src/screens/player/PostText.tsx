@@ -26,6 +26,8 @@ import { useSpeechFollowing } from './useSpeechFollowing'
 
 /** Lets the end of the text scroll clear of the floating button. */
 const END_PADDING = 64
+/** The text scrolls at the pace of speech, so little of it needs to be ready off screen. */
+const DRAW_DISTANCE = 120
 const FIXED_CONTENT_POSITION = { disabled: true }
 
 type PostTextProps = { post: Post; segments: readonly Segment[] }
@@ -85,6 +87,7 @@ export const PostText = memo(function PostText({ post, segments }: PostTextProps
         testID="post-text"
         tabIndex={0}
         data={blocks}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={(block) => String(block.start)}
         renderItem={({ item }) => (
           <PostParagraph text={text} block={item} onSelectSegment={playFromSegment} />
