@@ -15,7 +15,7 @@ import {
 import { useHistoryFeed } from '@/features/history/useHistoryFeed'
 import { SPACING } from '@/theme'
 
-import { useIncrementalCount } from '../shared/useIncrementalCount'
+import { useIncrementalRows } from '../shared/useIncrementalRows'
 import { ChatFilter } from './ChatFilter'
 import { DayHeader } from './DayHeader'
 import { groupByDay, type HistoryItem } from './groupByDay'
@@ -27,9 +27,7 @@ export function HistoryList(): ReactElement {
   const [chatId, setChatId] = useState<number | null>(null)
   const { filter, entries, status, loadMore } = useHistoryFeed({ query, chatId })
   const items = useMemo(() => groupByDay(entries), [entries])
-  const rowKeys = useMemo(() => items.map((item) => item.key), [items])
-  const rowCount = useIncrementalCount(rowKeys, filter)
-  const renderedItems = useMemo(() => items.slice(0, rowCount), [items, rowCount])
+  const { renderedRows, isComplete } = useIncrementalRows(items, filter)
   const isFiltered = filter.query.trim() !== '' || filter.chatId !== null
 
   function clearFilters(): void {
@@ -53,11 +51,11 @@ export function HistoryList(): ReactElement {
 
   return (
     <FlashList
-      data={renderedItems}
+      data={renderedRows}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      onEndReached={status === 'idle' && rowCount === items.length ? loadMore : undefined}
+      onEndReached={status === 'idle' && isComplete ? loadMore : undefined}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -76,7 +74,7 @@ export function HistoryList(): ReactElement {
           {status === 'failed' && (
             <ErrorState message={t('history.loadFailed')} onRetry={loadMore} />
           )}
-          {status === 'complete' && items.length === 0 && (
+          {status === 'complete' && renderedRows.length === 0 && (
             <EmptyState
               icon={SearchX}
               title={t('history.noMatches.title')}

@@ -10,7 +10,7 @@ import { reorderGroup } from '@/features/sources/selectionDraft'
 import { useServices } from '@/services/ServicesContext'
 import { MIN_TARGET_SIZE } from '@/theme'
 
-import { ROWS_PER_COMMIT } from '../shared/useIncrementalCount'
+import { ROWS_PER_COMMIT } from '../shared/useIncrementalRows'
 import { getItemKey, type ListItem, type RowItem } from './listItems'
 import { SourceRow } from './SourceRow'
 import type { SelectionEditor } from './useSelectionEditor'

@@ -9,8 +9,14 @@ import type { SelectionDraft } from '@/features/sources/selectionDraft'
 import { SPACING } from '@/theme'
 import { foldText } from '@/utils/foldText'
 
-import { useIncrementalCount } from '../shared/useIncrementalCount'
-import { buildListItems, getItemKey, type ListItem, type ListItems } from './listItems'
+import { useIncrementalRows } from '../shared/useIncrementalRows'
+import {
+  buildListItems,
+  getItemKey,
+  type ListItem,
+  type ListItems,
+  type RowItem,
+} from './listItems'
 import { ListingBanners, NoMatches } from './ListingStates'
 import { PlayOrder } from './PlayOrder'
 import { SourceRow } from './SourceRow'
@@ -42,7 +48,7 @@ export function SourceList(props: SourceListProps): ReactElement {
       foldedTitles && sources.filter((_, index) => foldedTitles[index]?.includes(foldedQuery))
     return buildListItems(sources, matches, draft)
   }, [draft, foldedQuery, foldedTitles, sources])
-  const { draggableRows, items } = useIncrementalRows(allRows, foldedQuery)
+  const { draggableRows, items } = useIncrementalItems(allRows, foldedQuery)
   const hasPlayOrder = draggableRows.length > 0
 
   const renderItem = useCallback(
@@ -91,18 +97,22 @@ export function SourceList(props: SourceListProps): ReactElement {
 }
 
 /** The draggable rows come first, so that the list fills from the top and no row moves. */
-function useIncrementalRows({ draggableRows, items }: ListItems, query: string): ListItems {
-  const rowKeys = useMemo(
-    () => [...draggableRows.map((row) => `draggable:${getItemKey(row)}`), ...items.map(getItemKey)],
+function useIncrementalItems({ draggableRows, items }: ListItems, query: string): ListItems {
+  const rows = useMemo(
+    (): { key: string; draggableRow?: RowItem; item?: ListItem }[] => [
+      ...draggableRows.map((row) => ({ key: `draggable:${getItemKey(row)}`, draggableRow: row })),
+      ...items.map((item) => ({ key: getItemKey(item), item })),
+    ],
     [draggableRows, items]
   )
-  const rowCount = useIncrementalCount(rowKeys, query)
+  const { renderedRows } = useIncrementalRows(rows, query)
   return useMemo(
     () => ({
-      draggableRows: draggableRows.slice(0, rowCount),
-      items: items.slice(0, Math.max(0, rowCount - draggableRows.length)),
+      // A search hides the play order at once, or it would stand above the matches.
+      draggableRows: query === '' ? renderedRows.flatMap((row) => row.draggableRow ?? []) : [],
+      items: renderedRows.flatMap((row) => row.item ?? []),
     }),
-    [draggableRows, items, rowCount]
+    [query, renderedRows]
   )
 }
 
