@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Action } from '@/components'
@@ -35,27 +35,20 @@ export interface PlayControl extends Action {
   actions: Action[]
 }
 
-/**
- * `isPlaying` keeps its value while the player prepares, so no status may be skipped, even off
- * screen. An urgent render would restart the transition that shows the new post.
- */
+/** `isPlaying` keeps its value while the player prepares, so no status may be skipped. */
 function useEngineStatus(): { isPlaying: boolean; isPreparing: boolean } {
   const { player } = useAccountServices()
   const [isPlaying, setIsPlaying] = useState(player.state.getState().status === 'playing')
-  const [isPreparing, setIsPreparing] = useState(player.state.getState().status === 'preparing')
+  const isPreparing = usePlayerState(({ status }) => status === 'preparing')
 
   useEffect(() => {
     function applyStatus({ status }: PlayerState): void {
-      startTransition(() => {
-        setIsPreparing(status === 'preparing')
-        if (status !== 'preparing') setIsPlaying(status === 'playing')
-      })
+      // Only a real change is rendered at once: it restarts the transition that shows a new post.
+      if (status !== 'preparing' && isPlaying !== (status === 'playing')) setIsPlaying(!isPlaying)
     }
     applyStatus(player.state.getState())
-    return player.state.subscribe((current, previous) => {
-      if (current.status !== previous.status) applyStatus(current)
-    })
-  }, [player])
+    return player.state.subscribe(applyStatus)
+  }, [isPlaying, player])
 
   return { isPlaying, isPreparing }
 }
