@@ -10,7 +10,7 @@ import { isExpired, type HistoryEntry } from './historyEntry'
 /** `loadMore` stops once it has found this many entries. */
 const RESULT_BATCH_SIZE = 40
 /** Each read is one task; playback and rendering run between them. */
-const PAGES_PER_READ = { first: 3, max: 10 }
+const PAGES_PER_READ = 3
 
 export interface HistoryFilter {
   query: string
@@ -66,8 +66,8 @@ export function openHistoryFeed(log: EntryLog, clock: Clock, filter: HistoryFilt
 
   const isLoading = (): boolean => !isClosed && state.getState().status === 'loading'
 
-  async function readMatches(maxPageCount: number): Promise<HistoryEntry[]> {
-    const pageCount = Math.min(maxPageCount, nextPageIndex + 1)
+  async function readMatches(): Promise<HistoryEntry[]> {
+    const pageCount = Math.min(PAGES_PER_READ, nextPageIndex + 1)
     const firstIndex = nextPageIndex - pageCount + 1
     const entries = await log.readPages(Array.from({ length: pageCount }, (_, i) => firstIndex + i))
     nextPageIndex -= pageCount
@@ -80,12 +80,12 @@ export function openHistoryFeed(log: EntryLog, clock: Clock, filter: HistoryFilt
 
   async function loadBatch(): Promise<void> {
     let matchCount = 0
-    for (let pageCount = PAGES_PER_READ.first; isLoading(); pageCount = PAGES_PER_READ.max) {
-      const matches = await readMatches(pageCount)
+    for (let readCount = 0; isLoading(); readCount++) {
+      const matches = await readMatches()
       if (!isLoading()) return
       matchCount += matches.length
       // The first read is published even if it is empty, to replace a previous filter's entries.
-      if (matches.length > 0 || pageCount === PAGES_PER_READ.first) {
+      if (matches.length > 0 || readCount === 0) {
         state.setState({ entries: [...state.getState().entries, ...matches] })
       }
 
