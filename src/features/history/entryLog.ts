@@ -5,6 +5,7 @@ import { createEmitter, type Subscribable } from '@/utils/emitter'
 import { createTaskQueue } from '@/utils/taskQueue'
 
 import { historyEntrySchema, type HistoryEntry } from './historyEntry'
+import { buildSignature, canContainTerms, signatureSchema } from './pageSignature'
 
 /** Adding an entry rewrites its page, so this bounds the cost of finishing a post. */
 export const PAGE_SIZE = 25
@@ -25,6 +26,8 @@ export interface EntryLog {
   append(entry: Omit<HistoryEntry, 'id'>): number
   /** Resolves to the entries of the pages, in the order of `pageIndexes`. */
   readPages(pageIndexes: readonly number[]): Promise<HistoryEntry[]>
+  /** Resolves to those of `pageIndexes` whose page can hold all the folded `terms`. */
+  selectPages(pageIndexes: readonly number[], terms: readonly string[]): Promise<readonly number[]>
   /** Replaces each entry with the result of `updateEntry`, and resolves to the page. */
   updatePage(
     pageIndex: number,
@@ -35,6 +38,10 @@ export interface EntryLog {
 
 function getPageKey(pageIndex: number): string {
   return `history/pages/${pageIndex}`
+}
+
+function getSignatureKey(pageIndex: number): string {
+  return `history/signatures/${pageIndex}`
 }
 
 /** Recovers the index from the pages if its record is invalid, so that none is overwritten. */
@@ -56,10 +63,30 @@ export async function loadEntryLog(storage: StorageScope): Promise<EntryLog> {
     return [...pages.values()].flat()
   }
 
+  function writePage(pageIndex: number, page: readonly HistoryEntry[]): void {
+    storage.set(getPageKey(pageIndex), page)
+    if (page.length === PAGE_SIZE) storage.set(getSignatureKey(pageIndex), buildSignature(page))
+  }
+
+  async function selectPages(
+    pageIndexes: readonly number[],
+    terms: readonly string[]
+  ): Promise<readonly number[]> {
+    if (terms.length === 0) return pageIndexes
+    // The last page starts again if its record is invalid, and its signature is then out of date.
+    const signatureKeys = pageIndexes.filter((index) => index < lastPageIndex).map(getSignatureKey)
+    const signatures = await storage.getMany(signatureKeys, signatureSchema)
+    return pageIndexes.filter((index) => {
+      const signature = signatures.get(getSignatureKey(index))
+      return signature === undefined || canContainTerms(signature, terms)
+    })
+  }
+
   return {
     changes,
     getLastPageIndex: () => lastPageIndex,
     readPages,
+    selectPages,
     append(newEntry) {
       if (lastPage.length === PAGE_SIZE) {
         lastPageIndex++
@@ -67,7 +94,7 @@ export async function loadEntryLog(storage: StorageScope): Promise<EntryLog> {
       }
       const entry = { ...newEntry, id: `${lastPageIndex}.${lastPage.length}` }
       lastPage = [...lastPage, entry]
-      storage.set(getPageKey(lastPageIndex), lastPage)
+      writePage(lastPageIndex, lastPage)
       storage.set(LAST_PAGE_INDEX_KEY, lastPageIndex)
       changes.emit({ type: 'added', entry })
       return lastPageIndex
@@ -83,12 +110,15 @@ export async function loadEntryLog(storage: StorageScope): Promise<EntryLog> {
         if (updatedEntries.length === 0) return page
 
         if (pageIndex === lastPageIndex) lastPage = updatedPage
-        storage.set(getPageKey(pageIndex), updatedPage)
+        writePage(pageIndex, updatedPage)
         for (const entry of updatedEntries) changes.emit({ type: 'updated', entry })
         return updatedPage
       }),
     clear() {
-      for (let index = 0; index <= lastPageIndex; index++) storage.remove(getPageKey(index))
+      for (let index = 0; index <= lastPageIndex; index++) {
+        storage.remove(getPageKey(index))
+        storage.remove(getSignatureKey(index))
+      }
       storage.remove(LAST_PAGE_INDEX_KEY)
       lastPageIndex = 0
       lastPage = []

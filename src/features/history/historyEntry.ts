@@ -3,6 +3,7 @@ import { z } from 'zod'
 import { getPostPreview } from '@/features/speech/script/postPreview'
 import { ENGINE_IDS } from '@/features/voices/types'
 import { getDateKey } from '@/utils/dateKey'
+import { foldText } from '@/utils/foldText'
 
 import type { FinishedPost } from './types'
 
@@ -47,6 +48,10 @@ export function buildHistoryEntry(
     heardAt: new Date(nowMs).toISOString(),
     dateKey: getDateKey(nowMs),
   }
+}
+
+export function getSearchText({ chatTitle, sender, preview }: HistoryEntry): string {
+  return foldText(`${chatTitle} ${sender} ${preview}`)
 }
 
 export function isExpired({ expiresAtMs }: HistoryEntry, nowMs: number): boolean {

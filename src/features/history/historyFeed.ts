@@ -5,12 +5,13 @@ import { foldText } from '@/utils/foldText'
 import type { ReadonlyStore } from '@/utils/store'
 
 import type { EntryLog } from './entryLog'
-import { isExpired, type HistoryEntry } from './historyEntry'
+import { getSearchText, isExpired, type HistoryEntry } from './historyEntry'
 
 /** `loadMore` stops once it has found this many entries. */
 const RESULT_BATCH_SIZE = 40
 /** Each read is one task; playback and rendering run between them. */
 const PAGES_PER_READ = 3
+const SIGNATURES_PER_READ = 32
 
 export interface HistoryFilter {
   query: string
@@ -32,22 +33,16 @@ export interface HistoryFeed {
   close(): void
 }
 
-function createMatcher({ query, chatId }: HistoryFilter): (entry: HistoryEntry) => boolean {
-  const terms = foldText(query).split(' ').filter(Boolean)
-  return (entry) => {
-    if (chatId !== null && entry.chatId !== chatId) return false
-    if (terms.length === 0) return true
-    const text = foldText(`${entry.chatTitle} ${entry.sender} ${entry.preview}`)
-    return terms.every((term) => text.includes(term))
-  }
-}
-
 export function openHistoryFeed(log: EntryLog, clock: Clock, filter: HistoryFilter): HistoryFeed {
-  const isMatch = createMatcher(filter)
+  const { chatId } = filter
+  const terms = foldText(filter.query).split(' ').filter(Boolean)
+  const signatureTerms = chatId === null ? terms : [...terms, String(chatId)]
   const state = createStore<HistoryFeedState>(() => ({ filter, entries: [], status: 'idle' }))
   /** An entry added after opening also appears in the first page that is read. */
   const addedIds = new Set<string>()
   let nextPageIndex = log.getLastPageIndex()
+  /** The unread pages above `nextPageIndex` that can hold a match, newest first. */
+  let selectedIndexes: readonly number[] = []
   let isClosed = false
 
   const unsubscribe = log.changes.subscribe((change) => {
@@ -66,11 +61,24 @@ export function openHistoryFeed(log: EntryLog, clock: Clock, filter: HistoryFilt
 
   const isLoading = (): boolean => !isClosed && state.getState().status === 'loading'
 
-  async function readMatches(): Promise<HistoryEntry[]> {
-    const pageCount = Math.min(PAGES_PER_READ, nextPageIndex + 1)
-    const firstIndex = nextPageIndex - pageCount + 1
-    const entries = await log.readPages(Array.from({ length: pageCount }, (_, i) => firstIndex + i))
+  function isMatch(entry: HistoryEntry): boolean {
+    if (chatId !== null && entry.chatId !== chatId) return false
+    if (terms.length === 0) return true
+    const text = getSearchText(entry)
+    return terms.every((term) => text.includes(term))
+  }
+
+  async function selectOlderPages(): Promise<void> {
+    const pageCount = Math.min(SIGNATURES_PER_READ, nextPageIndex + 1)
+    const pageIndexes = Array.from({ length: pageCount }, (_, offset) => nextPageIndex - offset)
+    selectedIndexes = await log.selectPages(pageIndexes, signatureTerms)
     nextPageIndex -= pageCount
+  }
+
+  async function readMatches(): Promise<HistoryEntry[]> {
+    if (selectedIndexes.length === 0) await selectOlderPages()
+    const entries = await log.readPages(selectedIndexes.slice(0, PAGES_PER_READ).reverse())
+    selectedIndexes = selectedIndexes.slice(PAGES_PER_READ)
     const nowMs = clock.getTimeMs()
     return entries
       .reverse()
@@ -89,7 +97,7 @@ export function openHistoryFeed(log: EntryLog, clock: Clock, filter: HistoryFilt
         state.setState({ entries: [...state.getState().entries, ...matches] })
       }
 
-      if (nextPageIndex < 0) state.setState({ status: 'complete' })
+      if (nextPageIndex < 0 && selectedIndexes.length === 0) state.setState({ status: 'complete' })
       else if (matchCount >= RESULT_BATCH_SIZE) state.setState({ status: 'idle' })
       else await sleep(clock, 0)
     }

@@ -8,6 +8,7 @@ import { createTestContext } from '../../../test/createTestContext'
 import { PAGE_SIZE } from './entryLog'
 import type { HistoryFilter } from './historyFeed'
 import { loadHistory } from './loadHistory'
+import { canContainTerms } from './pageSignature'
 import type { FinishedPost } from './types'
 
 async function setUp() {
@@ -160,6 +161,50 @@ describe('a feed', () => {
   })
 })
 
+describe('a search of full pages', () => {
+  /** The second of five full pages holds the only post about a ferry. */
+  async function setUpFullPages(post: Partial<Post> = {}) {
+    const harness = await setUp()
+    harness.addEntries(PAGE_SIZE)
+    harness.addEntry({ chatId: -1005550123, text: 'Ferry strike ends', ...post })
+    harness.addEntries(4 * PAGE_SIZE)
+    await harness.restart()
+    return harness
+  }
+
+  test.each([{ query: 'ferry' }, { chatId: -1005550123 }])(
+    'for %j reads only the last page and the one that matches',
+    async (filter) => {
+      const harness = await setUpFullPages()
+      harness.keyValueStore.readKeys.length = 0
+      expect(await harness.readEntries(filter)).toHaveLength(1)
+      expect(harness.keyValueStore.readKeys.filter((key) => key.includes('/pages/'))).toEqual(
+        [1, 5].map((index) => `account/history/pages/${index}`)
+      )
+    }
+  )
+
+  test('finds a term that is shorter than a trigram', async () => {
+    const harness = await setUpFullPages({ text: '今天地铁三号线开通' })
+    expect(await harness.readEntries({ query: '地铁' })).toHaveLength(1)
+  })
+
+  test('reads a page that has no signature', async () => {
+    const harness = await setUpFullPages()
+    expect(harness.keyValueStore.records.delete('account/history/signatures/1')).toBe(true)
+    expect(await harness.readEntries({ query: 'ferry' })).toHaveLength(1)
+  })
+
+  test('returns the matches of many pages newest first', async () => {
+    const harness = await setUp()
+    harness.addEntries(PAGE_SIZE * 40)
+    const entries = await harness.readEntries({ query: 'city' })
+    expect(entries.map(({ messageId }) => messageId)).toEqual(
+      Array.from({ length: PAGE_SIZE * 40 }, (_, index) => 1999 - index)
+    )
+  })
+})
+
 describe('the preview of an auto-deleted post', () => {
   async function setUpExpiringEntry() {
     const harness = await setUp()
@@ -179,6 +224,13 @@ describe('the preview of an auto-deleted post', () => {
     const harness = await setUpExpiringEntry()
     await harness.clock.advance(DAY_MS)
     expect(await harness.getStoredText()).not.toContain('Door code')
+  })
+
+  test("leaves no trace in its page's signature", async () => {
+    const harness = await setUpExpiringEntry()
+    await harness.clock.advance(DAY_MS)
+    const signature = harness.keyValueStore.records.get('account/history/signatures/0')!
+    expect(canContainTerms(JSON.parse(signature) as string, ['4417'])).toBe(false)
   })
 
   test('is erased at start-up if its time passed while the app was closed', async () => {
