@@ -5,7 +5,7 @@ import type { Post } from '@/api/generated'
 import { hashWording } from '../text/hash'
 import { hasLink, joinLines } from '../text/lines'
 import type { MappedText } from '../text/mappedText'
-import { countWords } from '../text/words'
+import { countWords, hasLetterOrDigit } from '../text/words'
 
 /** It holds hashes only, so no text outlives its post. They ignore links, which can vary. */
 export const footerModelSchema = z.object({
@@ -29,11 +29,10 @@ const MIN_UNLINKED_SHARE = 0.25
 const MIN_BODY_WORD_COUNT = 4
 
 const TAG = /[#@]\S+/g
-const LETTER_OR_DIGIT = new RegExp(String.raw`[\p{L}\p{N}]`, 'u')
 const BODY_SAMPLE_LENGTH = 200
 
 function isTagLine({ text }: MappedText): boolean {
-  return !LETTER_OR_DIGIT.test(text.replace(TAG, ''))
+  return !hasLetterOrDigit(text.replace(TAG, ''))
 }
 
 export function learnFooters(

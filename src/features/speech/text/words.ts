@@ -4,8 +4,13 @@ export const UNSPACED_SCRIPTS =
 
 const SPACED_WORD = new RegExp(`[\\p{L}\\p{N}][^\\s${UNSPACED_SCRIPTS}]*`, 'gu')
 const UNSPACED_CHARACTER = new RegExp(`[${UNSPACED_SCRIPTS}]`, 'g')
+const LETTER_OR_DIGIT = new RegExp(String.raw`[\p{L}\p{N}]`, 'u')
 const HAN_CHARACTER = /[\u3400-\u9FFF\uF900-\uFAFF]/
 const KANA_CHARACTER = /[\u3040-\u30FF]/
+
+export function hasLetterOrDigit(text: string): boolean {
+  return LETTER_OR_DIGIT.test(text)
+}
 
 function getCharactersPerWord(character: string): number {
   if (HAN_CHARACTER.test(character)) return 1.6

@@ -1,10 +1,11 @@
+import { hasLetterOrDigit } from '@/features/speech/text/words'
+
 /** The ends of clauses, then of words, then of any character with its combining marks. */
 const BOUNDARY_PATTERNS = [
   /[,;:)»”–—]\s+|[、，；：]/g,
   /\s+/g,
   new RegExp(String.raw`\P{M}\p{M}*`, 'gu'),
 ]
-const LETTER_OR_DIGIT = new RegExp(String.raw`[\p{L}\p{N}]`, 'u')
 const SENTENCE_END = /[.!?…。！？][\p{Pe}\p{Pf}"']*$/u
 const CLAUSE_END = /[,;:、，；：]$/
 
@@ -19,7 +20,7 @@ export function splitInHalf(text: string): string[] {
   )
   return [text.slice(0, offset), text.slice(offset)]
     .map((part) => part.trim())
-    .filter((part) => LETTER_OR_DIGIT.test(part))
+    .filter(hasLetterOrDigit)
 }
 
 export function splitToByteLimit(text: string, maxBytes: number): string[] {
