@@ -5,7 +5,7 @@ import { createEmitter, type Subscribable } from '@/utils/emitter'
 import { createTaskQueue } from '@/utils/taskQueue'
 
 import { historyEntrySchema, type HistoryEntry } from './historyEntry'
-import { buildSignature, canContainTerms, signatureSchema } from './pageSignature'
+import { buildSignature, canContainTerms, signatureSchema, TRIGRAM_LENGTH } from './pageSignature'
 
 /** Adding an entry rewrites its page, so this bounds the cost of finishing a post. */
 export const PAGE_SIZE = 25
@@ -72,7 +72,7 @@ export async function loadEntryLog(storage: StorageScope): Promise<EntryLog> {
     pageIndexes: readonly number[],
     terms: readonly string[]
   ): Promise<readonly number[]> {
-    if (terms.length === 0) return pageIndexes
+    if (terms.every((term) => term.length < TRIGRAM_LENGTH)) return pageIndexes
     // The last page starts again if its record is invalid, and its signature is then out of date.
     const signatureKeys = pageIndexes.filter((index) => index < lastPageIndex).map(getSignatureKey)
     const signatures = await storage.getMany(signatureKeys, signatureSchema)

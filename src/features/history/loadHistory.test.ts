@@ -189,6 +189,13 @@ describe('a search of full pages', () => {
     expect(await harness.readEntries({ query: '地铁' })).toHaveLength(1)
   })
 
+  test('reads no signature for a term that is shorter than a trigram', async () => {
+    const harness = await setUpFullPages()
+    harness.keyValueStore.readKeys.length = 0
+    await harness.readEntries({ query: 'fe' })
+    expect(harness.keyValueStore.readKeys.filter((key) => key.includes('/signatures/'))).toEqual([])
+  })
+
   test('reads a page that has no signature', async () => {
     const harness = await setUpFullPages()
     expect(harness.keyValueStore.records.delete('account/history/signatures/1')).toBe(true)

@@ -8,6 +8,7 @@ import { z } from 'zod'
 
 import { getSearchText, type HistoryEntry } from './historyEntry'
 
+export const TRIGRAM_LENGTH = 3
 const BIT_INDEX_WIDTH = 14
 const BYTE_COUNT = 2 ** BIT_INDEX_WIDTH / 8
 
@@ -15,9 +16,9 @@ export const signatureSchema = z.string().length(fromByteArray(new Uint8Array(BY
 
 function listTrigramBits(text: string): number[] {
   const bitIndexes = []
-  for (let index = 0; index + 3 <= text.length; index++) {
+  for (let index = 0; index + TRIGRAM_LENGTH <= text.length; index++) {
     let hash = 0
-    for (let offset = 0; offset < 3; offset++) {
+    for (let offset = 0; offset < TRIGRAM_LENGTH; offset++) {
       hash = Math.imul(hash + text.charCodeAt(index + offset), 0x9e3779b1)
     }
     bitIndexes.push(hash >>> (32 - BIT_INDEX_WIDTH))
