@@ -105,8 +105,8 @@ export interface Sync extends PostSync {
   /** Fetches new posts and sends the outbox. Never rejects, and resolves within 25 s. */
   runBackgroundFetch(): Promise<void>
   /**
-   * Skips all of the chat's posts, cached or not, except the playing one. Works offline. A long
-   * queue empties over several tasks, and so returns after an undo.
+   * Skips all of the chat's posts, cached or not, except the playing one. Works offline. With a
+   * long queue, the skip and its undo each take several tasks.
    */
   skipBacklog(chatId: number): BacklogSkip
   /** Makes chats that are about to be selected start at `sinceMs`. If it rejects, none changes. */
